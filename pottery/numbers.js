@@ -1,0 +1,51 @@
+const GROUPED = /^([1-9]\d{0,2})(?:[.,' ](\d{3}))(?:[.,](\d{1,2}))?$/
+const DECIMAL = /^(?:\d+[.,]?\d*|[.,]\d+)$/
+const FRACTION = /^(?:(\d+)[ -]+)?(\d+)[/⁄](\d+)$/
+const CLOCK = /^(\d+):([0-5]\d)$/
+
+/** How each kind of field may be written. With `thousands`, "1,222" and "1.222" are 1222. */
+const NOTATIONS = {
+  count: { thousands: true },
+  percent: { suffix: /%$/ },
+  grams: { thousands: true },
+  mm: { suffix: /mm$/, thousands: true },
+  in: { suffix: /(in|inch|inches|"|”|′′)$/ },
+  C: { suffix: /°? ?c?(\/hr?)?$/, thousands: true },
+  F: { suffix: /°? ?f?(\/hr?)?$/, thousands: true },
+  minutes: { suffix: /(m|min)$/, thousands: true, colon: (hours, minutes) => hours * 60 + minutes },
+  hours: { suffix: /h$/, colon: (hours, minutes) => hours + minutes / 60 },
+}
+
+/** Reads a number as people type it. Gives null for a blank and NaN for anything that is not a number of this kind. */
+export function readNumber(typed, kind) {
+  const { suffix = '', thousands, colon } = NOTATIONS[kind]
+  const whole = typed
+    .replace(/[¼-¾⅐-⅞]/g, ' $&')
+    .replace(/º/g, '°')
+    .normalize('NFKC')
+    .replace(/、/g, ',')
+    .replace(/。/g, '.')
+    .toLowerCase()
+    .trim()
+  if (!whole) return null
+
+  const sign = /^[-−]/.test(whole) ? -1 : 1
+  const text = whole
+    .replace(/^[-−+]/, '')
+    .replace(suffix, '')
+    .trim()
+
+  const grouped = thousands && GROUPED.exec(text)
+  if (grouped) return sign * Number(`${grouped[1]}${grouped[2]}.${grouped[3] ?? 0}`)
+  if (DECIMAL.test(text)) return sign * Number(text.replace(',', '.'))
+
+  const clock = colon && CLOCK.exec(text)
+  if (clock) return sign * colon(Number(clock[1]), Number(clock[2]))
+
+  const [, units = 0, top, bottom] = FRACTION.exec(text) ?? []
+  return Number(top) < Number(bottom) ? sign * (Number(units) + top / bottom) : NaN
+}
+
+export const round = (value, digits = 0) => Math.round(value * 10 ** digits) / 10 ** digits
+
+export const sum = values => values.reduce((total, value) => total + value, 0)

@@ -1,0 +1,57 @@
+import { coneTemperature } from './cones.js'
+import { convertTemperature } from './units.js'
+
+export const SEGMENT_KINDS = ['ramp', 'hold', 'cool']
+
+export const roomTemperature = unit => convertTemperature(20, 'C', unit)
+
+const USUAL = { C: { rate: 100, cooled: 100 }, F: { rate: 180, cooled: 200 } }
+
+export const usualCone = type => (type === 'glaze' ? '6' : '04')
+
+/** A starting point for someone who does not know the kiln's program. */
+export function usualSegment(kind, cone, unit) {
+  return {
+    kind,
+    ratePerHour: kind === 'ramp' ? USUAL[unit].rate : null,
+    targetTemp: { ramp: coneTemperature(cone, unit), hold: null, cool: USUAL[unit].cooled }[kind],
+    holdMin: kind === 'hold' ? 10 : null,
+  }
+}
+
+/** Only for drawing: a kiln left to cool has no rate of its own. */
+const NOMINAL_COOLING = { C: 200, F: 360 }
+
+/** Each segment as a stretch of the curve, in the firing's own unit. Times are minutes from the start. */
+export function traceSchedule(segments, unit) {
+  let temperature = roomTemperature(unit)
+  let clock = 0
+  return segments.map(segment => {
+    const { kind, ratePerHour, targetTemp, holdMin } = segment
+    const from = temperature
+    const to = kind === 'hold' ? from : (targetTemp ?? from)
+    const natural = kind === 'cool' && !ratePerHour
+    const minutes = kind === 'hold' ? holdMin : (Math.abs(to - from) / (ratePerHour || NOMINAL_COOLING[unit])) * 60
+    const start = clock
+    temperature = to
+    clock += minutes
+    return {
+      ...segment,
+      from,
+      to,
+      start,
+      end: clock,
+      minutes,
+      natural,
+      wrongWay: kind === 'ramp' ? to < from : to > from,
+    }
+  })
+}
+
+export function summariseSchedule(trace) {
+  return {
+    minutes: Math.round(trace.reduce((total, step) => total + (step.natural ? 0 : step.minutes), 0)),
+    coolsNaturally: trace.some(step => step.natural),
+    peak: Math.max(...trace.map(step => step.to)),
+  }
+}

@@ -1,0 +1,128 @@
+import * as z from 'zod/mini'
+
+import { CONES } from './cones.js'
+import { round } from './numbers.js'
+import { DEFECTS, OUTCOMES, VERDICTS } from './outcomes.js'
+import { FINISHES } from './recipes.js'
+import { SEGMENT_KINDS } from './schedules.js'
+import { FIRING_TYPES, STAGES } from './stages.js'
+import { convertTemperature, FULL_SPEED, TEMP_UNITS } from './units.js'
+
+export const LIMITS = {
+  name: 80,
+  notes: 20_000,
+  shortNote: 500,
+  lengthMm: 3000,
+  setSize: 100,
+  coats: 20,
+  lines: 200,
+  segments: 100,
+  temperatureC: 2000,
+  minutes: 43_200,
+}
+
+// SQLite's text functions stop at a NUL, and no keyboard types one.
+const tidy = z.overwrite(value => value.replace(/\0/g, '').replace(/\r\n?/g, '\n').trim())
+
+export const text = max => z.string().check(tidy, z.maxLength(max))
+export const filledText = max => z.string().check(tidy, z.minLength(1), z.maxLength(max))
+const between = (min, max) => z.number().check(z.gte(min), z.lte(max))
+const wholeBetween = (min, max) => between(min, max).check(z.refine(Number.isInteger, 'wholeNumber'))
+const length = z.nullable(z.number().check(z.gt(0), z.lte(LIMITS.lengthMm)))
+
+export const cone = z.enum(CONES)
+export const stage = z.enum(STAGES)
+export const calendarDate = z.iso.date()
+export const coats = z.nullable(wholeBetween(1, LIMITS.coats))
+
+export const formSchema = z.object({ name: filledText(40) })
+
+export const pieceSchema = z.object({
+  name: filledText(LIMITS.name),
+  formId: z.guid(),
+  clayBody: text(60),
+  heightMm: length,
+  widthMm: length,
+  depthMm: length,
+  stage,
+  notes: text(LIMITS.notes),
+})
+
+export const pieceSetSchema = z.extend(pieceSchema, { count: wholeBetween(1, LIMITS.setSize) }).check(
+  z.superRefine(({ name, count }, context) => {
+    const maximum = LIMITS.name - ` ${count}`.length
+    if (count > 1 && name.length > maximum)
+      context.addIssue({ code: 'too_big', origin: 'string', maximum, path: ['name'] })
+  }),
+)
+
+export const componentSchema = z.object({
+  material: filledText(60),
+  percent: between(0, 100).check(z.refine(percent => round(percent, 2) === percent, 'twoDecimals')),
+})
+
+export const recipeFields = z.object({
+  name: filledText(LIMITS.name),
+  cone,
+  finish: z.enum(FINISHES),
+  notes: text(LIMITS.notes),
+})
+
+export const recipeSchema = z.extend(recipeFields, {
+  lines: z.array(componentSchema).check(z.minLength(1), z.maxLength(LIMITS.lines)),
+})
+
+const temperature = unit => between(0, convertTemperature(LIMITS.temperatureC, 'C', unit))
+const rate = z.number().check(z.gt(0), z.lte(FULL_SPEED))
+const unused = z.null()
+
+function segmentIn(unit) {
+  const [ramp, hold, cool] = SEGMENT_KINDS.map(kind => z.literal(kind))
+  return z.discriminatedUnion('kind', [
+    z.object({ kind: ramp, ratePerHour: rate, targetTemp: temperature(unit), holdMin: unused }),
+    z.object({ kind: hold, ratePerHour: unused, targetTemp: unused, holdMin: wholeBetween(1, LIMITS.minutes) }),
+    z.object({ kind: cool, ratePerHour: z.nullable(rate), targetTemp: temperature(unit), holdMin: unused }),
+  ])
+}
+
+const perUnit = build => Object.fromEntries(TEMP_UNITS.map(unit => [unit, build(unit)]))
+
+export const segmentSchemas = perUnit(segmentIn)
+
+export const firingFields = z.object({
+  date: calendarDate,
+  kiln: filledText(60),
+  type: z.enum(FIRING_TYPES),
+  cone,
+  tempUnit: z.enum(TEMP_UNITS),
+  resultNotes: text(LIMITS.notes),
+})
+
+export const firingSchemas = perUnit(unit =>
+  z.extend(firingFields, {
+    segments: z.array(segmentSchemas[unit]).check(z.minLength(1), z.maxLength(LIMITS.segments)),
+    pieceIds: z.array(z.string()),
+  }),
+)
+
+export const resultSchemas = perUnit(unit =>
+  z.object({
+    resultNotes: text(LIMITS.notes),
+    verdict: z.nullable(z.enum(VERDICTS)),
+    unloadedOn: calendarDate,
+    coneTop: z.nullable(cone),
+    coneMiddle: z.nullable(cone),
+    coneBottom: z.nullable(cone),
+    actualMinutes: z.nullable(wholeBetween(1, LIMITS.minutes)),
+    peakTemp: z.nullable(temperature(unit)),
+    nextTime: text(LIMITS.notes),
+  }),
+)
+
+export const markSchema = z.object({
+  outcome: z.nullable(z.enum(OUTCOMES)),
+  defects: z.array(z.enum(DEFECTS)).check(z.maxLength(DEFECTS.length)),
+  note: text(LIMITS.shortNote),
+})
+
+export const laterNoteSchema = z.object({ date: calendarDate, text: filledText(LIMITS.notes) })
