@@ -1,0 +1,10 @@
+import { catalogueFor } from './catalogue.js'
+import { adviseOnDefect } from './defect.js'
+import { adviseOnFiring } from './firing.js'
+import { adviseOnGlaze } from './glaze.js'
+
+const ADVISORS = { glaze: adviseOnGlaze, firing: adviseOnFiring, defect: adviseOnDefect }
+
+/** The answer as plain text. Throws an `unanswerable` refusal that says what to add. */
+export const advise = ({ mode, prompt, details = {}, language = 'en' }) =>
+  ADVISORS[mode]({ prompt, details }, catalogueFor(language))

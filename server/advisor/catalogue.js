@@ -1,0 +1,48 @@
+import { readFileSync } from 'node:fs'
+import i18next from 'i18next'
+
+import { LANGUAGES, pickLanguage } from '../../pottery/languages.js'
+import { Refusal } from '../Refusal.js'
+
+const readLocale = language => JSON.parse(readFileSync(new URL(`locales/${language}.json`, import.meta.url)))
+
+export const LOCALES = Object.fromEntries(LANGUAGES.map(language => [language, readLocale(language)]))
+
+const i18n = i18next.createInstance()
+await i18n.init({
+  fallbackLng: 'en',
+  resources: Object.fromEntries(LANGUAGES.map(language => [language, { translation: LOCALES[language] }])),
+  interpolation: { escapeValue: false },
+})
+
+function catalogue(language) {
+  const say = i18n.getFixedT(language)
+  const formats = [0, 1, 2].map(
+    digits =>
+      new Intl.NumberFormat(language, {
+        minimumFractionDigits: digits,
+        maximumFractionDigits: digits,
+        useGrouping: false,
+      }),
+  )
+  const lists = new Intl.ListFormat(language)
+  return {
+    language,
+    say,
+    fixed: (value, digits) => formats[digits].format(value),
+    /** With only the decimals that it needs, up to two. */
+    short: value =>
+      formats[[0, 1].find(digits => Number(value.toFixed(digits)) === Number(value.toFixed(2))) ?? 2].format(value),
+    list: items => lists.format(items),
+    cannotAnswer: (key, values) => new Refusal('unanswerable', { detail: say(`unanswerable.${key}`, values) }),
+  }
+}
+
+const CATALOGUES = Object.fromEntries(LANGUAGES.map(language => [language, catalogue(language)]))
+
+/** The advisor's sentences, numbers and lists in one language. */
+export const catalogueFor = tag => CATALOGUES[pickLanguage([tag])]
+
+export const paragraphs = (...parts) => parts.flat().filter(Boolean).join('\n\n')
+
+export const lines = (...parts) => parts.flat().filter(Boolean).join('\n')

@@ -1,0 +1,24 @@
+import { randomUUID } from 'node:crypto'
+
+import { validate } from '../../pottery/problems.js'
+import { settleQuota } from '../quota.js'
+import { Refusal } from '../Refusal.js'
+import { advisorRequest, quotaRequest } from './requests.js'
+
+export async function advisorRoutes(app, { db, entitlements, advise, clock }) {
+  async function settle(request) {
+    const { isPro } = await entitlements.statusOf(request.installId, clock())
+    return settleQuota(db, { ...request, isPro, now: clock() })
+  }
+
+  // The answer is worked out before anything is counted, so a question that gets none costs nothing.
+  app.post('/advisor', async ({ body }) => {
+    const request = validate(advisorRequest, body)
+    const answer = await advise(request)
+    const { refusal, quota } = await settle({ ...request, attemptId: request.attemptId ?? randomUUID() })
+    if (refusal) throw new Refusal(refusal, { quota })
+    return { answer, quota }
+  })
+
+  app.post('/quota', async ({ body }) => ({ quota: (await settle(validate(quotaRequest, body))).quota }))
+}
