@@ -1,0 +1,72 @@
+import { BUILT_IN_FORMS, setNames } from '../../pottery/pieces.js'
+import { pieceCards } from './shelf.js'
+import { historyOf, moveByHand } from './stages.js'
+import { EACH, withParsed } from './statements.js'
+import { withFolded } from './tables.js'
+
+export async function createPieces(sql, { count, ...piece }, { newId, now, today }) {
+  const rows = setNames(piece.name, count).map(name => ({
+    ...piece,
+    id: newId(),
+    name,
+    stageSince: today,
+    createdAt: now,
+    updatedAt: now,
+  }))
+  await sql.insert('Piece', rows)
+  await sql.insert(
+    'StageChange',
+    rows.map(({ id }) => ({ pieceId: id, seq: 0, stage: piece.stage, date: today, cause: 'hand' })),
+  )
+  return rows.map(row => row.id)
+}
+
+export async function updatePiece(sql, id, { stage, ...fields }, moment) {
+  await sql.update('Piece', ['id'], [withFolded('Piece', { ...fields, id, updatedAt: moment.now })])
+  return moveByHand(sql, [id], () => stage, moment)
+}
+
+export const deletePiece = (sql, id) => sql.run('DELETE FROM Piece WHERE id = ?', id)
+
+export async function findPiece(sql, id) {
+  const piece = await sql.one('SELECT * FROM Piece WHERE id = ?', id)
+  if (!piece) return null
+  const [card] = await pieceCards(sql, [id])
+  const layers = await sql.all(
+    `SELECT layer, recipeId, coats, name, cone FROM PieceGlaze JOIN GlazeRecipe ON id = recipeId
+     WHERE pieceId = ? ORDER BY layer`,
+    id,
+  )
+  const firings = await sql.all(
+    `SELECT id, date, kiln, type, cone, unloadedOn, outcome, defects, note FROM FiringPiece JOIN Firing ON id = firingId
+     WHERE pieceId = ? ORDER BY date DESC, createdAt DESC`,
+    id,
+  )
+  return { ...piece, ...card, layers, firings: withParsed(firings, 'defects'), history: await historyOf(sql, id) }
+}
+
+export const lastFormId = async sql =>
+  (await sql.value('SELECT formId FROM Piece ORDER BY createdAt DESC LIMIT 1')) ?? BUILT_IN_FORMS[0].id
+
+export const clayBodies = sql =>
+  sql.column(`SELECT clayBody FROM Piece WHERE clayBody <> '' GROUP BY clayBody ORDER BY max(createdAt) DESC LIMIT 500`)
+
+/** Adds a layer on top of each piece's others. Returns the pieces that are still bisque. */
+export async function addLayer(sql, pieceIds, { recipeId, coats }, { now }) {
+  await sql.run(
+    `INSERT INTO PieceGlaze (pieceId, layer, recipeId, appliedAt, coats)
+     SELECT id, coalesce((SELECT max(layer) + 1 FROM PieceGlaze WHERE pieceId = Piece.id), 0), ?, ?, ?
+     FROM Piece WHERE id IN ${EACH}`,
+    recipeId,
+    now,
+    coats,
+    pieceIds,
+  )
+  return sql.column(`SELECT id FROM Piece WHERE id IN ${EACH} AND +stage = 'bisque' AND brokenOn IS NULL`, pieceIds)
+}
+
+export const setCoats = (sql, pieceId, layer, coats) =>
+  sql.update('PieceGlaze', ['pieceId', 'layer'], [{ pieceId, layer, coats }])
+
+export const removeLayer = (sql, pieceId, layer) =>
+  sql.run('DELETE FROM PieceGlaze WHERE pieceId = ? AND layer = ?', pieceId, layer)

@@ -1,0 +1,44 @@
+import { LOG_TABLES } from './tables.js'
+
+/**
+ * Undo works as SQLite's documentation describes (sqlite.org/undoredo.html): while a write is being recorded,
+ * temporary triggers note the statement that reverses each changed row, cascades included.
+ */
+export async function installUndo(sql) {
+  const tables = await sql.all(
+    `SELECT t.value AS name, (SELECT json_group_array(name) FROM pragma_table_info(t.value)) AS columns
+     FROM json_each(?) AS t`,
+    LOG_TABLES,
+  )
+  await sql.exec(`
+    CREATE TEMP TABLE UndoStep (statement TEXT);
+    CREATE TEMP TABLE UndoRecording (active);
+    ${tables.map(({ name, columns }) => triggersFor(name, JSON.parse(columns))).join('')}`)
+}
+
+function triggersFor(table, columns) {
+  const old = column => `' || quote(old."${column}") || '`
+  const reversals = {
+    INSERT: `DELETE FROM ${table} WHERE rowid = ' || new.rowid || '`,
+    UPDATE: `UPDATE ${table} SET ${columns.map(column => `"${column}" = ${old(column)}`)} WHERE rowid = ' || old.rowid || '`,
+    DELETE: `INSERT INTO ${table} (rowid, ${columns.map(column => `"${column}"`)}) VALUES (' || old.rowid || ', ${columns.map(old)})`,
+  }
+  return Object.entries(reversals)
+    .map(
+      ([event, reversal]) => `
+        CREATE TEMP TRIGGER undo_${event}_${table} AFTER ${event} ON ${table} WHEN EXISTS (SELECT 1 FROM UndoRecording)
+        BEGIN INSERT INTO UndoStep VALUES ('${reversal};'); END;`,
+    )
+    .join('')
+}
+
+/** Runs `work` and returns its result with the script that reverses it. */
+export async function recordUndo(sql, work) {
+  await sql.exec('INSERT INTO UndoRecording VALUES (1)')
+  const result = await work(sql)
+  const script = await sql.value(`SELECT group_concat(statement, '' ORDER BY rowid DESC) FROM UndoStep`)
+  await sql.exec('DELETE FROM UndoRecording; DELETE FROM UndoStep')
+  return { result, script }
+}
+
+export const playUndo = (sql, script) => sql.exec(`PRAGMA defer_foreign_keys = ON; ${script}`)

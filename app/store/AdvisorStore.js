@@ -1,0 +1,134 @@
+import { makeAutoObservable, runInAction } from 'mobx'
+
+import { questionSchema } from '../../pottery/advisor.js'
+import { validate } from '../../pottery/problems.js'
+import { BackendFailure } from '../api/Backend.js'
+import * as questions from '../db/questions.js'
+
+const BLANK = {
+  glaze: { recipe: '', cone: '6', finish: 'glossy' },
+  firing: { clayBody: '', cone: '6' },
+  defect: { defect: 'crawling', description: '', cone: null, recipe: '', recipeName: '' },
+}
+
+const draftKey = mode => `advisor:${mode}`
+
+/** Questions and their attempts. A question counts only once its answer is saved on this device. */
+export class AdvisorStore {
+  isSending = false
+  /** The question in flight. A pending row with any other id was interrupted. */
+  pendingId = null
+  /** Moves whenever the history changes. */
+  revision = 0
+  #deps
+
+  constructor(deps) {
+    this.#deps = deps
+    makeAutoObservable(this, { draftOf: false, statusOf: false })
+  }
+
+  get mode() {
+    return this.#deps.drafts.get('advisor').mode ?? 'glaze'
+  }
+
+  get history() {
+    return { ids: questions.questionIds, rows: questions.findQuestions }
+  }
+
+  draftOf(mode) {
+    return { ...BLANK[mode], ...this.#deps.drafts.get(draftKey(mode)) }
+  }
+
+  statusOf(question) {
+    return question.status === 'pending' && question.id !== this.pendingId ? 'failed' : question.status
+  }
+
+  /** Opens a mode, and lays `fields` over its draft. */
+  compose(mode, fields = {}) {
+    this.#deps.drafts.change('advisor', { mode })
+    this.#deps.drafts.change(draftKey(mode), fields)
+  }
+
+  async find(id) {
+    const [question = null] = await this.#deps.db.read(sql => questions.findQuestions(sql, [id]))
+    return question
+  }
+
+  /** A full disk must not stop the launch: `statusOf` reads such rows as failed anyway. */
+  async failInterrupted() {
+    await this.#deps.db.write(questions.failInterrupted).catch(() => {})
+  }
+
+  /**
+   * Resolves to `{ outcome, id?, failure? }`. The outcome is `answered`, `failed`, `offline`, `used-up`, or `busy` when
+   * another attempt is running. `isFromDraft` says whether an answer should clear the mode's draft.
+   */
+  async send(fields, { isFromDraft = true } = {}) {
+    const { network, quota, clock, drafts } = this.#deps
+    if (this.isSending) return { outcome: 'busy' }
+    const question = validate(questionSchema, fields)
+    if (!network.online) return { outcome: 'offline' }
+    clock.tick()
+    if (quota.isUsedUp) return { outcome: 'used-up' }
+
+    const key = draftKey(question.mode)
+    const draft = drafts.get(key)
+    this.isSending = true
+    try {
+      const sent = await quota.duringAttempt(() => this.#attempt(question))
+      if (sent.outcome === 'answered' && isFromDraft && drafts.get(key) === draft) drafts.discard(key)
+      if (sent.outcome === 'failed') quota.sync()
+      return sent
+    } finally {
+      runInAction(() => {
+        this.isSending = false
+        this.pendingId = null
+        this.revision += 1
+      })
+    }
+  }
+
+  async #attempt(fields) {
+    const { db, backend, quota, preferences, newId } = this.#deps
+    const attemptId = newId()
+    const { installId, language } = preferences
+    const { question, failed } = await db.write(async sql => {
+      const question = {
+        ...fields,
+        id: (await questions.failedTwinId(sql, fields)) ?? newId(),
+        askedAt: new Date(quota.serverNow).toISOString(),
+        monthKey: quota.month.monthKey,
+      }
+      return { question, failed: await questions.beginAttempt(sql, question, attemptId) }
+    })
+    runInAction(() => {
+      this.pendingId = question.id
+      this.revision += 1
+    })
+
+    const reply = await backend.ask({ ...fields, ...quota.report(failed), attemptId, language }).catch(error => error)
+    // All data was deleted in the meantime.
+    if (installId !== preferences.installId) return { outcome: 'busy' }
+
+    const failure = reply instanceof Error ? describeFailure(reply) : null
+    const count = reply.quota && quota.stamp(reply.quota)
+    try {
+      await db.write(async sql => {
+        if (count) await questions.acknowledge(sql, failure ? failed : [...failed, attemptId], count)
+        await (failure
+          ? questions.saveFailure(sql, question, failure)
+          : questions.saveAnswer(sql, question, reply.answer, count))
+      })
+    } catch {
+      return { outcome: 'failed', id: question.id, failure: { code: 'not-saved' } }
+    }
+    if (count) quota.accept(count)
+    const outcome = !failure ? 'answered' : failure.code === 'quota-exceeded' ? 'used-up' : 'failed'
+    return { outcome, id: question.id, failure }
+  }
+}
+
+function describeFailure(error) {
+  if (!(error instanceof BackendFailure)) return { code: 'bad-reply' }
+  return error.code === 'unanswerable' ? { code: error.code, detail: error.detail } : { code: error.code }
+}

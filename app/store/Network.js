@@ -1,0 +1,13 @@
+import { makeAutoObservable } from 'mobx'
+
+export class Network {
+  online = true
+
+  constructor() {
+    makeAutoObservable(this)
+  }
+
+  setOnline(online) {
+    this.online = online
+  }
+}

@@ -1,0 +1,108 @@
+import { makeAutoObservable, observableRef, runInAction } from 'mobx'
+
+import { validate } from '../../pottery/problems.js'
+import { DAY_MS, isWithinAllowance, NOT_PRO, supportSchema } from '../../pottery/pro.js'
+
+const KEY = 'entitlement'
+const RETRY_MS = 5 * 60_000
+const NEVER_CHECKED = { ...NOT_PRO, lastCheckedAt: null }
+
+export const SUPPORT_DRAFT = 'support'
+
+/** The subscription: bought from the store, confirmed by our backend, and remembered here. */
+export class ProStore {
+  entitlement = NEVER_CHECKED
+  #deps
+  #triedAt = null
+  #redeemed = new Set()
+
+  constructor(deps) {
+    this.#deps = deps
+    makeAutoObservable(this, { entitlement: observableRef })
+  }
+
+  get isPro() {
+    const { isPro, expiresAt } = this.entitlement
+    return isPro && (!expiresAt || isWithinAllowance(Date.parse(expiresAt), this.#deps.clock.tickedAt))
+  }
+
+  async load() {
+    const saved = JSON.parse(await this.#deps.storage.getItem(KEY))
+    if (saved) runInAction(() => (this.entitlement = saved))
+  }
+
+  async #remember(request) {
+    const { storage, clock, preferences } = this.#deps
+    const { installId } = preferences
+    const entitlement = { ...(await request(installId)), lastCheckedAt: new Date(clock.now()).toISOString() }
+    if (installId !== preferences.installId) return
+    runInAction(() => (this.entitlement = entitlement))
+    await storage.setItem(KEY, JSON.stringify(entitlement))
+  }
+
+  /** A check that fails changes nothing, so the last answer stands. */
+  async check() {
+    if (!this.#deps.network.online) return
+    this.#triedAt = this.#deps.clock.now()
+    await this.#remember(installId => this.#deps.backend.entitlement(installId)).catch(() => {})
+  }
+
+  async checkIfDue() {
+    const now = this.#deps.clock.now()
+    const { isPro, expiresAt, lastCheckedAt } = this.entitlement
+    const isRecent = (time, span) => time !== null && Math.abs(now - time) < span
+    const checkedAt = lastCheckedAt && Date.parse(lastCheckedAt)
+    const hasLapsed = isPro && Date.parse(expiresAt) <= now && checkedAt < Date.parse(expiresAt)
+    const isDue = this.#triedAt === null || hasLapsed || !isRecent(checkedAt, DAY_MS)
+    if (isDue && !isRecent(this.#triedAt, RETRY_MS)) await this.check()
+  }
+
+  /** The store is told that a purchase is finished only after our server has accepted it. */
+  async #redeem(receipt) {
+    await this.#remember(installId => this.#deps.backend.redeem(installId, receipt))
+    await receipt.finish()
+    this.#redeemed.add(receipt.token)
+  }
+
+  /** Sends what the store holds, which covers a reinstall, a payment that cleared later and an app killed while paying. */
+  async collectReceipts() {
+    if (!this.#deps.network.online) return
+    const receipts = await this.#deps.purchases.held().catch(() => [])
+    for (const receipt of receipts) {
+      if (!this.isPro || !this.#redeemed.has(receipt.token)) await this.#redeem(receipt).catch(() => {})
+    }
+  }
+
+  getPlans() {
+    return this.#deps.purchases.getPlans()
+  }
+
+  /** Resolves to the entitlement and a `status`: `purchased`, `pending` or `cancelled`. Rejects when it failed. */
+  async purchase(planId) {
+    const { status, receipt } = await this.#deps.purchases.purchase(planId)
+    if (status === 'owned') return this.restore()
+    if (receipt) await this.#redeem(receipt)
+    return { ...this.entitlement, status }
+  }
+
+  async restore() {
+    for (const receipt of await this.#deps.purchases.restore()) await this.#redeem(receipt)
+    return { ...this.entitlement, status: 'restored' }
+  }
+
+  manage() {
+    return this.#deps.purchases.manage(this.entitlement.plan)
+  }
+
+  async askSupport(fields) {
+    const { backend, preferences, drafts } = this.#deps
+    await backend.sendSupport({ ...validate(supportSchema, fields), installId: preferences.installId })
+    drafts.change(SUPPORT_DRAFT, { message: undefined })
+  }
+
+  async forget() {
+    this.entitlement = NEVER_CHECKED
+    this.#redeemed.clear()
+    await this.#deps.storage.removeItem(KEY)
+  }
+}

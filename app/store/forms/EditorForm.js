@@ -1,0 +1,29 @@
+import { action, computed, makeObservable, observable, toJS } from 'mobx'
+
+let lastKey = 0
+
+/** Rows of an editor's list need a key that stays with them while they are dragged. */
+export const keyed = row => ({ ...row, key: `row${++lastKey}` })
+
+/** What an editor holds while it is being typed in. A subclass turns `fields` into the record's `values`. */
+export class EditorForm {
+  #opened
+
+  constructor(fields) {
+    this.fields = fields
+    this.#opened = JSON.stringify(fields)
+    makeObservable(this, { fields: observable, isChanged: computed, change: action, changeRow: action })
+  }
+
+  get isChanged() {
+    return JSON.stringify(toJS(this.fields)) !== this.#opened
+  }
+
+  change(fields) {
+    Object.assign(this.fields, fields)
+  }
+
+  changeRow(row, fields) {
+    Object.assign(row, fields)
+  }
+}
