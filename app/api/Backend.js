@@ -1,4 +1,4 @@
-import axios from 'axios'
+import { create } from 'axios'
 import * as z from 'zod/mini'
 
 import { quotaSchema } from '../../pottery/advisor.js'
@@ -25,7 +25,7 @@ export class Backend {
   #http
 
   constructor({ baseURL, timeout = 20_000, ...options }) {
-    this.#http = axios.create({ baseURL, timeout, transitional: { clarifyTimeoutError: true }, ...options })
+    this.#http = create({ baseURL, timeout, transitional: { clarifyTimeoutError: true }, ...options })
   }
 
   // A Wi-Fi login page also answers 200, so a reply counts only when it has the right status and shape.

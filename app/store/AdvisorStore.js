@@ -8,8 +8,10 @@ import * as questions from '../db/questions.js'
 const BLANK = {
   glaze: { recipe: '', cone: '6', finish: 'glossy' },
   firing: { clayBody: '', cone: '6' },
-  defect: { defect: 'crawling', description: '', cone: null, recipe: '', recipeName: '' },
+  defect: { defect: 'crawling', description: '', recipe: '', recipeName: '' },
 }
+
+const QUESTION_TEXT = { glaze: 'recipe', firing: 'clayBody', defect: 'description' }
 
 const draftKey = mode => `advisor:${mode}`
 
@@ -49,11 +51,6 @@ export class AdvisorStore {
     this.#deps.drafts.change(draftKey(mode), fields)
   }
 
-  async find(id) {
-    const [question = null] = await this.#deps.db.read(sql => questions.findQuestions(sql, [id]))
-    return question
-  }
-
   /** A full disk must not stop the launch: `statusOf` reads such rows as failed anyway. */
   async failInterrupted() {
     await this.#deps.db.write(questions.failInterrupted).catch(() => {})
@@ -61,22 +58,20 @@ export class AdvisorStore {
 
   /**
    * Resolves to `{ outcome, id?, failure? }`. The outcome is `answered`, `failed`, `offline`, `used-up`, or `busy` when
-   * another attempt is running. `isFromDraft` says whether an answer should clear the mode's draft.
+   * another attempt is running.
    */
-  async send(fields, { isFromDraft = true } = {}) {
-    const { network, quota, clock, drafts } = this.#deps
+  async send(fields) {
+    const { network, quota, clock } = this.#deps
     if (this.isSending) return { outcome: 'busy' }
     const question = validate(questionSchema, fields)
     if (!network.online) return { outcome: 'offline' }
     clock.tick()
     if (quota.isUsedUp) return { outcome: 'used-up' }
 
-    const key = draftKey(question.mode)
-    const draft = drafts.get(key)
     this.isSending = true
     try {
       const sent = await quota.duringAttempt(() => this.#attempt(question))
-      if (sent.outcome === 'answered' && isFromDraft && drafts.get(key) === draft) drafts.discard(key)
+      if (sent.outcome === 'answered') this.#clearDraftOf(question)
       if (sent.outcome === 'failed') quota.sync()
       return sent
     } finally {
@@ -86,6 +81,17 @@ export class AdvisorStore {
         this.revision += 1
       })
     }
+  }
+
+  /** Only if the draft is still this question: it may have been retried from the history, or typed over since. */
+  #clearDraftOf({ mode, prompt }) {
+    const text = this.draftOf(mode)[QUESTION_TEXT[mode]].trim()
+    if (text === prompt)
+      this.#deps.drafts.change(draftKey(mode), {
+        [QUESTION_TEXT[mode]]: undefined,
+        recipe: undefined,
+        recipeName: undefined,
+      })
   }
 
   async #attempt(fields) {

@@ -1,5 +1,3 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx'
-
 import { byHeat, isConeMismatch } from '../../pottery/cones.js'
 import { round } from '../../pottery/numbers.js'
 import { validate } from '../../pottery/problems.js'
@@ -19,7 +17,7 @@ const peakIn = (unit, { peakTemp, tempUnit }) =>
 
 export class FiringStore {
   /** The moves that the firing just saved could make, until the potter answers. */
-  offer = null
+  #offer = null
   #log
   #results
   #handedOver = []
@@ -27,7 +25,6 @@ export class FiringStore {
   constructor({ log, results }) {
     this.#log = log
     this.#results = results
-    makeAutoObservable(this, { offer: observableRef })
   }
 
   matching(view) {
@@ -55,6 +52,7 @@ export class FiringStore {
       const cones = {}
       for (const type of FIRING_TYPES) cones[type] = (await firings.lastConeOf(sql, type)) ?? usualCone(type)
       const stored = id || againId ? await firings.findFiring(sql, id ?? againId) : undefined
+      if (stored === null) return null
       return {
         stored: stored && { ...stored, resultNotes: this.#results.notesOf(stored) },
         kilns: (await firings.listKilns(sql)).map(row => row.kiln),
@@ -100,13 +98,13 @@ export class FiringStore {
       return { firingId: saved.id, unloaded: Boolean(stored?.unloadedOn), plans }
     })
     this.#results.dropDraftNotes(offer.firingId)
-    runInAction(() => (this.offer = offer.plans.length ? offer : null))
+    this.#offer = offer.plans.length ? offer : null
     return offer.firingId
   }
 
   takeOffer(firingId) {
-    const offer = this.offer?.firingId === firingId ? this.offer : null
-    if (offer) this.offer = null
+    const offer = this.#offer?.firingId === firingId ? this.#offer : null
+    if (offer) this.#offer = null
     return offer
   }
 

@@ -22,11 +22,12 @@ export class PieceStore {
 
   /** What the editor starts from: the piece, if there is one, the last form used and the clays to suggest. */
   forEditing(id) {
-    return this.#log.read(async sql => ({
-      piece: id ? await pieces.findPiece(sql, id) : undefined,
-      lastFormId: await pieces.lastFormId(sql),
-      clayBodies: await pieces.clayBodies(sql),
-    }))
+    return this.#log.read(async sql => {
+      const piece = id ? await pieces.findPiece(sql, id) : undefined
+      return piece === null
+        ? null
+        : { piece, lastFormId: await pieces.lastFormId(sql), clayBodies: await pieces.clayBodies(sql) }
+    })
   }
 
   async create(fields) {

@@ -13,13 +13,18 @@ const scoreOf = results => ({
 
 export class RecipeStore {
   #log
+  #handedOver = []
 
   constructor({ log }) {
     this.#log = log
   }
 
   matching(search) {
-    return { ids: (sql, limit) => recipes.recipeIds(sql, search, limit), rows: recipes.recipeCards }
+    return {
+      ids: (sql, limit) => recipes.recipeIds(sql, search, limit),
+      rows: recipes.recipeCards,
+      summary: async sql => ({ hasAny: (await recipes.recipeIds(sql, '', 1)).length > 0 }),
+    }
   }
 
   piecesWith(id) {
@@ -28,6 +33,18 @@ export class RecipeStore {
 
   find(id) {
     return this.#log.read(sql => recipes.findRecipe(sql, id))
+  }
+
+  /** Gives the next new recipe the pieces that it is being added for. */
+  handOver(pieceIds) {
+    this.#handedOver = pieceIds
+  }
+
+  async forEditing(id) {
+    const pieceIds = this.#handedOver
+    this.#handedOver = []
+    const recipe = id ? await this.find(id) : undefined
+    return recipe === null ? null : { recipe, pieceIds }
   }
 
   /** How the recipe has come out of glaze firings: in all, and in each firing. */

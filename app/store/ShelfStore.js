@@ -35,6 +35,12 @@ export class ShelfStore {
     this.selection.clear()
   }
 
+  /** Makes sure that new pieces at this stage are not hidden by a filter or a search. */
+  reveal(stage) {
+    if (this.filter !== stage) this.setFilter('all')
+    this.setSearch('')
+  }
+
   showEverything() {
     this.setFilter('all')
     this.setSearch('')

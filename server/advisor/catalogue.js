@@ -1,5 +1,5 @@
 import { readFileSync } from 'node:fs'
-import i18next from 'i18next'
+import { createInstance } from 'i18next'
 
 import { LANGUAGES, pickLanguage } from '../../pottery/languages.js'
 import { Refusal } from '../Refusal.js'
@@ -8,7 +8,7 @@ const readLocale = language => JSON.parse(readFileSync(new URL(`locales/${langua
 
 export const LOCALES = Object.fromEntries(LANGUAGES.map(language => [language, readLocale(language)]))
 
-const i18n = i18next.createInstance()
+const i18n = createInstance()
 await i18n.init({
   fallbackLng: 'en',
   resources: Object.fromEntries(LANGUAGES.map(language => [language, { translation: LOCALES[language] }])),

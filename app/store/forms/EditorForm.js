@@ -5,7 +5,10 @@ let lastKey = 0
 /** Rows of an editor's list need a key that stays with them while they are dragged. */
 export const keyed = row => ({ ...row, key: `row${++lastKey}` })
 
-/** What an editor holds while it is being typed in. A subclass turns `fields` into the record's `values`. */
+/** "lines.2.percent" becomes "<that row's key>.percent", so that a problem stays with its row when rows move. */
+export const byRowKey = (path, rows) => path.replace(/^\w+\.(\d+)/, (_, index) => rows[index].key)
+
+/** What an editor holds while it is being typed in. A subclass turns `fields` into `values`, and may add `hasOtherChanges`. */
 export class EditorForm {
   #opened
 
@@ -16,7 +19,7 @@ export class EditorForm {
   }
 
   get isChanged() {
-    return JSON.stringify(toJS(this.fields)) !== this.#opened
+    return JSON.stringify(toJS(this.fields)) !== this.#opened || Boolean(this.hasOtherChanges)
   }
 
   change(fields) {

@@ -48,7 +48,7 @@ export class FiringForm extends EditorForm {
     this.#withResults = start.stored && !start.again ? start.stored.load.filter(piece => piece.outcome) : []
   }
 
-  get isLoadChanged() {
+  get hasOtherChanges() {
     return this.load.size !== this.openedIds.length || this.openedIds.some(id => !this.load.has(id))
   }
 

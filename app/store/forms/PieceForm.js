@@ -6,13 +6,13 @@ import { EditorForm } from './EditorForm.js'
 const perDimension = valueOf => Object.fromEntries(DIMENSIONS.map(dimension => [dimension, valueOf(dimension)]))
 
 export class PieceForm extends EditorForm {
-  constructor({ piece = {}, lastFormId, stage = 'greenware' }) {
+  constructor({ piece = {}, lastFormId }) {
     super({
       name: piece.name ?? '',
       count: '1',
       formId: piece.formId ?? lastFormId,
       clayBody: piece.clayBody ?? '',
-      stage: piece.stage ?? stage,
+      stage: piece.stage ?? 'greenware',
       notes: piece.notes ?? '',
       ...perDimension(dimension => ({ amount: piece[dimension] ?? null, unit: 'mm' })),
     })

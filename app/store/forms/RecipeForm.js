@@ -1,3 +1,5 @@
+import { computed } from 'mobx'
+
 import { readNumber } from '../../../pottery/numbers.js'
 import { boughtGlazeLines, recipeTotal } from '../../../pottery/recipes.js'
 import { EditorForm, keyed } from './EditorForm.js'
@@ -19,6 +21,11 @@ export class RecipeForm extends EditorForm {
   /** A line left wholly blank is passed over. */
   get filledLines() {
     return this.fields.lines.filter(line => line.material.trim() || line.percent.trim())
+  }
+
+  /** Computed, so that the editor redraws when it flips and not on every key. */
+  get isBlank() {
+    return computed(() => !this.filledLines.length).get()
   }
 
   get values() {

@@ -1,4 +1,4 @@
-import { makeAutoObservable } from 'mobx'
+import { compareShallow, computed, makeAutoObservable } from 'mobx'
 
 import { readNumber } from '../../../pottery/numbers.js'
 import { defaultOutcome, planUnloading } from '../../../pottery/outcomes.js'
@@ -19,7 +19,7 @@ export class ResultsForm {
     this.#drafts = drafts
     this.#key = resultsDraftKey(firing.id)
     this.#today = today
-    makeAutoObservable(this, { firing: false }, { autoBind: true })
+    makeAutoObservable(this, { firing: false, planOf: false }, { autoBind: true })
   }
 
   get fields() {
@@ -61,6 +61,15 @@ export class ResultsForm {
 
   get plans() {
     return planUnloading({ type: this.firing.type, verdict: this.verdict, load: this.firing.load, marks: this.marks })
+  }
+
+  get plansById() {
+    return new Map(this.plans.map(plan => [plan.piece.id, plan]))
+  }
+
+  /** Read inside an observer, it redraws a piece's row only when that piece's plan changes. */
+  planOf(pieceId) {
+    return computed(() => this.plansById.get(pieceId), { equals: compareShallow }).get()
   }
 
   get values() {

@@ -1,0 +1,89 @@
+import { themedStyles } from '../../context/ThemeContext.js'
+import { RADIUS } from '../../style/tokens.js'
+import { Copy, Icon } from './Copy.js'
+import { Labelled } from './Field.js'
+import { Row, Stack } from './Layout.js'
+import { Tap } from './Tap.js'
+
+export function Chip({ title, isOn, icon, grow, ...props }) {
+  const styles = useStyles()
+  const tone = isOn ? 'onAccent' : 'text'
+  return (
+    <Tap {...props} style={[styles.chip, grow && styles.grow, isOn && styles.on]}>
+      <Copy kind='label' tone={tone} style={styles.centred}>
+        {title}
+      </Copy>
+      {icon && <Icon name={icon} size={16} tone={tone} />}
+    </Tap>
+  )
+}
+
+/** One of a few, all in view. With `canClear`, tapping the chosen one chooses none. */
+export function Choices({ label, name = label, options, titleOf, value, onChange, canClear, asTabs }) {
+  return (
+    <Labelled label={label}>
+      <Row role={asTabs ? 'tablist' : 'radiogroup'} aria-label={name} wrap gap={6}>
+        {options.map(option => (
+          <Chip
+            key={option}
+            grow
+            title={titleOf(option)}
+            isOn={option === value}
+            {...(asTabs
+              ? { role: 'tab', 'aria-selected': option === value }
+              : { role: 'radio', 'aria-checked': option === value })}
+            onPress={() => onChange(canClear && option === value ? null : option)}
+          />
+        ))}
+      </Row>
+    </Labelled>
+  )
+}
+
+export const Suggestions = ({ entries, onPick }) =>
+  entries.length > 0 && (
+    <Row wrap gap={6}>
+      {entries.map(entry => (
+        <Chip key={entry} title={entry} onPress={() => onPick(entry)} />
+      ))}
+    </Row>
+  )
+
+const MARKS = { checkbox: ['checkbox-blank-outline', 'checkbox-marked'], radio: ['radiobox-blank', 'radiobox-marked'] }
+
+export const TickMark = ({ role = 'checkbox', checked }) => (
+  <Icon name={MARKS[role][Number(checked)]} size={24} tone={checked ? 'accent' : 'outline'} />
+)
+
+/** A line that can be ticked, or picked when its role is `radio`. */
+export function TickRow({ role = 'checkbox', checked, children, end, style, ...props }) {
+  const styles = useStyles()
+  return (
+    <Tap role={role} aria-checked={checked} {...props} style={[styles.tick, style]}>
+      <TickMark role={role} checked={checked} />
+      <Stack gap={0} grow>
+        {children}
+      </Stack>
+      {end}
+    </Tap>
+  )
+}
+
+const useStyles = themedStyles(colors => ({
+  chip: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 4,
+    maxWidth: '100%',
+    paddingHorizontal: 10,
+    paddingVertical: 4,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+    borderColor: colors.rule,
+    backgroundColor: colors.band,
+  },
+  grow: { flexGrow: 1 },
+  on: { backgroundColor: colors.accent, borderColor: colors.accent },
+  centred: { textAlign: 'center' },
+  tick: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 4 },
+}))

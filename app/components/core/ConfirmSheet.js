@@ -1,0 +1,20 @@
+import { useWords } from '../../context/WordsContext.js'
+import { Button } from './Button.js'
+import { Copy } from './Copy.js'
+import { Stack } from './Layout.js'
+import { Sheet } from './Sheet.js'
+
+/** Answers true for `confirm`, "other" for the `other` choice, and nothing when it is declined. */
+export function ConfirmSheet({ title, message, confirm, isDestructive, other, decline, onDone }) {
+  const { t } = useWords()
+  return (
+    <Sheet title={title} insistent>
+      {Boolean(message) && <Copy>{message}</Copy>}
+      <Stack>
+        {other && <Button kind='filled' title={other} onPress={() => onDone('other')} />}
+        <Button kind={isDestructive ? 'danger' : 'filled'} title={confirm} onPress={() => onDone(true)} />
+        <Button title={decline ?? t('common.cancel')} onPress={() => onDone()} />
+      </Stack>
+    </Sheet>
+  )
+}

@@ -1,0 +1,15 @@
+import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
+import { Text } from 'react-native'
+
+import { useLook } from '../../context/ThemeContext.js'
+
+/** All text. `kind` is a step of the type scale and `tone` a colour of the palette, or any other colour. */
+export function Copy({ kind = 'body', tone = 'text', style, ...props }) {
+  const { colors, type } = useLook()
+  return <Text {...props} style={[type[kind], { color: colors[tone] ?? tone, flexShrink: 1 }, style]} />
+}
+
+export function Icon({ name, size = 20, tone = 'text' }) {
+  const { colors } = useLook()
+  return <MaterialCommunityIcons aria-hidden name={name} size={size} color={colors[tone] ?? tone} />
+}

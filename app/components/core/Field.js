@@ -1,0 +1,121 @@
+import { use, useEffect, useRef, useState } from 'react'
+import { TextInput } from 'react-native'
+
+import { DismissSheetContext } from '../../context/SheetContext.js'
+import { themedStyles, useLook } from '../../context/ThemeContext.js'
+import { useWords } from '../../context/WordsContext.js'
+import { DateInput } from '../../device/DateInput'
+import { SheetInput } from '../../device/SheetInput'
+import { RADIUS, TOUCH } from '../../style/tokens.js'
+import { Copy, Icon } from './Copy.js'
+import { Note, Stack } from './Layout.js'
+import { Tap } from './Tap.js'
+
+export function Problem({ problem }) {
+  const { t } = useWords()
+  return problem ? <Note tone='danger'>{t(`problem.${problem.code}`, problem)}</Note> : null
+}
+
+export const Labelled = ({ label, children, ...props }) => (
+  <Stack gap={4} {...props}>
+    {Boolean(label) && (
+      <Copy kind='label' tone='muted'>
+        {label}
+      </Copy>
+    )}
+    {children}
+  </Stack>
+)
+
+/**
+ * A text field. `name` is its accessible name where that says more than the label. Text over `limit` is never cut:
+ * the field says so. A problem shows until the text is changed.
+ */
+export function Field({ label, name = label, value, onChange, problem, limit, hidesProblem, grow, style, ...props }) {
+  const styles = useStyles()
+  const { colors, type } = useLook()
+  const Input = use(DismissSheetContext) ? SheetInput : TextInput
+  const input = useRef(null)
+  const [answered, setAnswered] = useState(null)
+
+  useEffect(() => {
+    if (problem?.isFirst) input.current.focus()
+  }, [problem])
+
+  const isTooLong = value.length > limit && value.trim().length > limit
+  const shown = isTooLong ? { code: 'tooLong', limit } : problem !== answered && problem
+
+  return (
+    <Labelled label={label} grow={grow} style={style}>
+      <Input
+        ref={input}
+        aria-label={name}
+        aria-invalid={Boolean(shown)}
+        value={value}
+        onChangeText={text => {
+          setAnswered(problem)
+          onChange(text)
+        }}
+        placeholderTextColor={colors.muted}
+        selectionColor={colors.terracotta}
+        style={[
+          styles.box,
+          type.body,
+          !props.multiline && styles.oneLine,
+          props.multiline && styles.tall,
+          shown && styles.invalid,
+        ]}
+        {...props}
+      />
+      {!hidesProblem && <Problem problem={shown} />}
+    </Labelled>
+  )
+}
+
+/** A field that opens a picker. */
+export function PickerField({ label, text, onPress, grow }) {
+  const styles = useStyles()
+  return (
+    <Labelled label={label} grow={grow}>
+      <Tap label={`${label}: ${text}`} onPress={onPress} style={[styles.box, styles.picker]}>
+        <Copy>{text}</Copy>
+        <Icon name='chevron-down' tone='muted' />
+      </Tap>
+    </Labelled>
+  )
+}
+
+export function DateField({ label, value, onChange }) {
+  const styles = useStyles()
+  const { colors, type } = useLook()
+  const { date, locale } = useWords()
+  return (
+    <Labelled label={label}>
+      <DateInput
+        {...{ label, value, onChange, locale, colors }}
+        text={date(value)}
+        boxStyle={styles.box}
+        textStyle={[type.body, styles.ink]}
+      />
+    </Labelled>
+  )
+}
+
+const useStyles = themedStyles(colors => ({
+  box: {
+    minHeight: TOUCH,
+    paddingHorizontal: 12,
+    paddingVertical: 8,
+    borderWidth: 1,
+    borderRadius: RADIUS.control,
+    borderColor: colors.outline,
+    backgroundColor: colors.card,
+    color: colors.text,
+  },
+  ink: { color: colors.text },
+  // A line height on a one-line field pushes its text off centre on iOS.
+  oneLine: { lineHeight: undefined },
+  tall: { minHeight: 112, maxHeight: 260, textAlignVertical: 'top' },
+  invalid: { borderColor: colors.danger, borderWidth: 2 },
+  picker: { flexDirection: 'row', alignItems: 'center', justifyContent: 'space-between', gap: 4 },
+}))

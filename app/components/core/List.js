@@ -1,0 +1,88 @@
+import { FlashList } from '@shopify/flash-list'
+import { observer } from 'mobx-react-lite'
+import { useCallback, useEffect, useRef } from 'react'
+import { StyleSheet, View } from 'react-native'
+import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
+
+import { useWords } from '../../context/WordsContext.js'
+import { COLUMN } from '../../style/tokens.js'
+import { EmptyState } from './Layout.js'
+import { useClearance } from './Page.js'
+
+const keyOf = row => String(row.id)
+
+// By default the list would follow a card that moves, and hide one that arrives at the top.
+const STAY_PUT = { disabled: true }
+
+function FormScroll(props) {
+  return <KeyboardAwareScrollView {...props} bottomOffset={useClearance().footer + 72} />
+}
+
+/** Draws only the rows in view. A `bare` list fills a sheet; `hasForm` keeps fields in its header above the keyboard. */
+export function List({ rows, renderRow, header, footer, empty, bare, hasForm, ...props }) {
+  const { bottom } = useClearance()
+  const renderItem = useCallback(
+    ({ item }) => <View style={!bare && styles.row}>{renderRow(item)}</View>,
+    [renderRow, bare],
+  )
+  return (
+    <FlashList
+      data={rows}
+      keyExtractor={keyOf}
+      renderItem={renderItem}
+      drawDistance={120}
+      maintainVisibleContentPosition={STAY_PUT}
+      keyboardShouldPersistTaps='handled'
+      keyboardDismissMode={hasForm ? 'none' : 'on-drag'}
+      renderScrollComponent={hasForm ? FormScroll : undefined}
+      ListHeaderComponent={!bare ? <View style={styles.header}>{header}</View> : undefined}
+      ListEmptyComponent={empty ? <View style={!bare && styles.row}>{empty}</View> : undefined}
+      ListFooterComponent={!bare ? <View style={[styles.header, { paddingBottom: bottom }]}>{footer}</View> : undefined}
+      {...props}
+    />
+  )
+}
+
+/** A List on a RowWindow. It returns to the top when `view` changes. */
+export const WindowedList = observer(function WindowedList({ window, view, renderRow, empty, ref, ...props }) {
+  const { t } = useWords()
+  const ownRef = useRef(null)
+  const list = ref ?? ownRef
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [list, view])
+
+  const follow = useCallback(
+    ({ viewableItems }) => viewableItems.length && window.scrolledTo(viewableItems[0].index),
+    [window],
+  )
+  const renderRead = useCallback(
+    row => (Object.keys(row).length > 1 ? renderRow(row) : <View style={styles.unread} />),
+    [renderRow],
+  )
+
+  return (
+    <List
+      ref={list}
+      rows={window.rows ?? NO_ROWS}
+      renderRow={renderRead}
+      onViewableItemsChanged={follow}
+      viewabilityConfig={AT_ONCE}
+      empty={
+        window.error ? (
+          <EmptyState title={t('error.unreadable')} hint={t('error.unreadableHint')} />
+        ) : (
+          window.rows && empty
+        )
+      }
+      {...props}
+    />
+  )
+})
+
+const NO_ROWS = []
+const AT_ONCE = { minimumViewTime: 0 }
+
+const styles = StyleSheet.create({
+  header: { ...COLUMN, gap: 20, paddingHorizontal: 16, paddingTop: 12, paddingBottom: 8 },
+  row: { ...COLUMN, paddingHorizontal: 16, paddingBottom: 8 },
+  unread: { height: 96 },
+})

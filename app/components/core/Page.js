@@ -1,0 +1,112 @@
+import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
+import { useIsFocused, useNavigation } from '@react-navigation/native'
+import { createContext, use, useState } from 'react'
+import { Platform, View } from 'react-native'
+import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { themedStyles } from '../../context/ThemeContext.js'
+import { useWords } from '../../context/WordsContext.js'
+import { COLUMN, TAB_BAR } from '../../style/tokens.js'
+import { IconButton, PlusButton } from './Button.js'
+import { Copy } from './Copy.js'
+import { EmptyState, Row, Stack } from './Layout.js'
+import { Toast } from './Toast.js'
+
+/** Room for the plus button or a toast. */
+const FLOATING = 80
+
+const ClearanceContext = createContext({ bottom: 0, footer: 0 })
+
+/** How much of a page's foot is covered, so that its content can scroll clear. */
+export const useClearance = () => use(ClearanceContext)
+
+const EXITS = {
+  back: ['arrow-left', 'common.back'],
+  cancel: ['close', 'common.cancel'],
+  close: ['close', 'common.close'],
+}
+
+function FocusedToast() {
+  return useIsFocused() && <Toast />
+}
+
+/** A screen: the oat band with its title, the content, and at the foot the plus button, the toast and `footer`. */
+export function Page({ title, exit, action, pinned, plus, footer, children }) {
+  const styles = useStyles()
+  const { t } = useWords()
+  const navigation = useNavigation()
+  const insets = useSafeAreaInsets()
+  const [footerHeight, setFooterHeight] = useState(0)
+
+  const isInTab = use(BottomTabBarHeightContext) !== undefined
+  const top = !isInTab && Platform.OS === 'ios' ? 4 : insets.top
+  const foot = insets.bottom + (isInTab ? TAB_BAR.height + 2 * TAB_BAR.gap : 8)
+
+  return (
+    <View role='main' style={styles.page}>
+      <View style={[styles.band, { paddingTop: top }]}>
+        <Row gap={4} style={styles.header}>
+          {exit && (
+            <IconButton
+              icon={EXITS[exit][0]}
+              tone='text'
+              label={t(EXITS[exit][1])}
+              onPress={() => navigation.goBack()}
+              style={styles.exit}
+            />
+          )}
+          <Copy kind='title' role='heading' aria-level={1} numberOfLines={3} style={styles.title}>
+            {title}
+          </Copy>
+          {action}
+        </Row>
+        {pinned && <Stack style={styles.pinned}>{pinned}</Stack>}
+      </View>
+      <ClearanceContext value={{ bottom: foot + footerHeight + FLOATING, footer: footerHeight }}>
+        {children}
+      </ClearanceContext>
+      <KeyboardStickyView offset={{ opened: foot - 8 }} style={[styles.dock, { bottom: foot }]}>
+        <View style={styles.docked}>
+          {plus && <PlusButton {...plus} />}
+          <FocusedToast />
+          <View onLayout={event => setFooterHeight(event.nativeEvent.layout.height)}>{footer}</View>
+        </View>
+      </KeyboardStickyView>
+    </View>
+  )
+}
+
+/** A page's content when it is a form or a few sections. It keeps the focused field above the keyboard. */
+export function Scroll({ children, ...props }) {
+  const styles = useStyles()
+  const { bottom, footer } = useClearance()
+  return (
+    <KeyboardAwareScrollView bottomOffset={footer + 72} keyboardShouldPersistTaps='handled' {...props}>
+      <View style={[styles.content, { paddingBottom: bottom }]}>{children}</View>
+    </KeyboardAwareScrollView>
+  )
+}
+
+/** Stands in for a page whose record is still being read, is gone, or could not be read. */
+export function PendingPage({ outcome: { data, error }, exit = 'back' }) {
+  const { t } = useWords()
+  const state = error ? 'unreadable' : data !== undefined && 'gone'
+  return (
+    <Page title=' ' exit={exit}>
+      {state && <EmptyState title={t(`error.${state}`)} hint={t(`error.${state}Hint`)} />}
+    </Page>
+  )
+}
+
+const useStyles = themedStyles(colors => ({
+  page: { flex: 1, backgroundColor: colors.page },
+  band: { backgroundColor: colors.band },
+  header: { ...COLUMN, minHeight: 56, paddingHorizontal: 16, paddingVertical: 4 },
+  exit: { marginLeft: -12 },
+  title: { flex: 1 },
+  pinned: { ...COLUMN, paddingHorizontal: 16, paddingBottom: 8 },
+  content: { ...COLUMN, gap: 20, padding: 16 },
+  dock: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
+  docked: { ...COLUMN, paddingHorizontal: 16, pointerEvents: 'box-none' },
+}))

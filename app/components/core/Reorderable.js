@@ -1,0 +1,82 @@
+import { View } from 'react-native'
+import Sortable from 'react-native-sortables'
+
+import { useWords } from '../../context/WordsContext.js'
+import { TOUCH } from '../../style/tokens.js'
+import { IconButton } from './Button.js'
+import { Icon } from './Copy.js'
+
+const keyOf = row => row.key
+
+const HANDLE = { width: 36, height: TOUCH, alignItems: 'center', justifyContent: 'center', cursor: 'grab' }
+
+/**
+ * Rows that can be dragged by a handle. `renderRow(row, name, controls)` places the controls: the `handle`, the
+ * `arrows` that do the same without dragging, and `remove`.
+ */
+export function Reorderable({ rows, nameOf, renderRow, onChange, scrollRef }) {
+  const { t } = useWords()
+
+  function move(index, step) {
+    const moved = [...rows]
+    moved.splice(index + step, 0, ...moved.splice(index, 1))
+    onChange(moved)
+  }
+
+  function renderItem({ item, index }) {
+    const name = nameOf(index + 1)
+    return renderRow(item, name, {
+      handle: (
+        <Sortable.Handle>
+          <View accessible role='img' aria-label={t('reorder.drag', { name })} hitSlop={4} style={HANDLE}>
+            <Icon name='drag-vertical' size={24} tone='muted' />
+          </View>
+        </Sortable.Handle>
+      ),
+      arrows: (
+        <>
+          <IconButton
+            icon='arrow-up'
+            label={t('reorder.up', { name })}
+            disabled={index === 0}
+            onPress={() => move(index, -1)}
+          />
+          <IconButton
+            icon='arrow-down'
+            label={t('reorder.down', { name })}
+            disabled={index === rows.length - 1}
+            onPress={() => move(index, 1)}
+          />
+        </>
+      ),
+      remove: (
+        <IconButton
+          icon='close'
+          label={t('reorder.remove', { name })}
+          onPress={() => onChange(rows.filter(row => row !== item))}
+        />
+      ),
+    })
+  }
+
+  return (
+    rows.length > 0 && (
+      <Sortable.Grid
+        columns={1}
+        rowGap={8}
+        data={[...rows]}
+        keyExtractor={keyOf}
+        renderItem={renderItem}
+        customHandle
+        scrollableRef={scrollRef}
+        dragActivationDelay={0}
+        dragActivationFailOffset={1000}
+        activeItemScale={1.02}
+        overDrag='vertical'
+        itemEntering={null}
+        itemExiting={null}
+        onDragEnd={({ data }) => onChange(data)}
+      />
+    )
+  )
+}

@@ -1,0 +1,92 @@
+import BottomSheet, { BottomSheetScrollView } from '@gorhom/bottom-sheet'
+import { use, useEffect } from 'react'
+import { Pressable, StyleSheet, View } from 'react-native'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { DismissSheetContext } from '../../context/SheetContext.js'
+import { themedStyles } from '../../context/ThemeContext.js'
+import { useWords } from '../../context/WordsContext.js'
+import { onDismissKey } from '../../device/leaving'
+import { COLUMN, RADIUS } from '../../style/tokens.js'
+import { IconButton } from './Button.js'
+import { Heading, Row } from './Layout.js'
+
+const TALL = ['92%']
+const RISE = { duration: 160 }
+
+function Handle() {
+  return <View style={useStyles().handle} />
+}
+
+function Paper({ style }) {
+  return <View style={[style, useStyles().paper]} />
+}
+
+/** As high as its content, or `tall` for one that holds a list. An `insistent` one ignores taps on the scrim. */
+export function Sheet({ title, tall, insistent, children }) {
+  const styles = useStyles()
+  const { t } = useWords()
+  const insets = useSafeAreaInsets()
+  const dismiss = use(DismissSheetContext)
+  useEffect(() => onDismissKey(dismiss), [dismiss])
+
+  const content = [styles.content, { paddingBottom: insets.bottom + 16 }]
+  const head = (
+    <Row spread>
+      <Heading kind='title'>{title}</Heading>
+      <IconButton icon='close' label={t('common.close')} onPress={dismiss} style={styles.close} />
+    </Row>
+  )
+
+  return (
+    <View role='dialog' aria-modal aria-label={title} onAccessibilityEscape={dismiss} style={StyleSheet.absoluteFill}>
+      <Pressable aria-hidden tabIndex={-1} onPress={insistent ? undefined : dismiss} style={styles.scrim} />
+      <BottomSheet
+        accessible={false}
+        accessibilityRole={null}
+        accessibilityLabel={null}
+        topInset={insets.top + 24}
+        snapPoints={tall ? TALL : undefined}
+        enableDynamicSizing={!tall}
+        enableContentPanningGesture={false}
+        enablePanDownToClose
+        keyboardBehavior={tall ? 'extend' : 'interactive'}
+        keyboardBlurBehavior='restore'
+        animationConfigs={RISE}
+        handleComponent={Handle}
+        backgroundComponent={Paper}
+        onClose={dismiss}>
+        {tall ? (
+          <View style={[content, styles.fill]}>
+            {head}
+            {children}
+          </View>
+        ) : (
+          <BottomSheetScrollView keyboardShouldPersistTaps='handled'>
+            <View style={content}>
+              {head}
+              {children}
+            </View>
+          </BottomSheetScrollView>
+        )}
+      </BottomSheet>
+    </View>
+  )
+}
+
+const useStyles = themedStyles(colors => ({
+  scrim: { position: 'absolute', inset: 0, backgroundColor: colors.scrim },
+  paper: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card, backgroundColor: colors.page },
+  handle: {
+    alignSelf: 'center',
+    width: 40,
+    height: 4,
+    marginTop: 10,
+    marginBottom: 6,
+    borderRadius: 2,
+    backgroundColor: colors.terracotta,
+  },
+  content: { ...COLUMN, gap: 12, paddingHorizontal: 16 },
+  fill: { flex: 1 },
+  close: { marginRight: -10 },
+}))

@@ -1,0 +1,51 @@
+import { observer } from 'mobx-react-lite'
+import { StyleSheet } from 'react-native'
+
+import { useStudio } from '../../context/StudioContext.js'
+import { useWords } from '../../context/WordsContext.js'
+import { dotted } from '../../locales/words.js'
+import { Button } from '../core/Button.js'
+import { Copy } from '../core/Copy.js'
+import { Card, Hint, Row, Tag } from '../core/Layout.js'
+import { Tap } from '../core/Tap.js'
+import { describeTally, FiringStatus } from '../results/Outcomes.js'
+
+export const describeFiring = ({ type, cone }, words) => dotted(words.t(`firingType.${type}Firing`), words.cone(cone))
+
+export const FiringCard = observer(function FiringCard({ firing, goTo }) {
+  const { results } = useStudio()
+  const words = useWords()
+  const { t, date } = words
+  return (
+    <Card style={styles.card}>
+      <Tap onPress={() => goTo.detail('FiringDetail', firing.id)} style={styles.body}>
+        <Row spread wrap gap={0}>
+          <Copy kind='heading'>{firing.kiln}</Copy>
+          <Hint>{date(firing.date)}</Hint>
+        </Row>
+        <Hint>{dotted(describeFiring(firing, words), t('common.pieces', { count: firing.outcomes.length }))}</Hint>
+        <Row wrap style={styles.status}>
+          <FiringStatus firing={firing} />
+          <Copy kind='small'>{describeTally(firing.outcomes, words)}</Copy>
+          {results.hasDraft(firing.id) && <Tag icon='pencil-outline'>{t('results.draft')}</Tag>}
+        </Row>
+        {Boolean(firing.snippet) && <Copy numberOfLines={2}>{firing.snippet.replace(/\s+/g, ' ')}</Copy>}
+      </Tap>
+      {!firing.unloadedOn && (
+        <Button
+          kind='filled'
+          title={t('results.unload')}
+          onPress={() => goTo.editor('Unloading', { id: firing.id })}
+          style={styles.unload}
+        />
+      )}
+    </Card>
+  )
+})
+
+const styles = StyleSheet.create({
+  card: { gap: 0, padding: 0 },
+  body: { gap: 2, paddingHorizontal: 14, paddingVertical: 12 },
+  status: { marginVertical: 2, rowGap: 2 },
+  unload: { margin: 14, marginTop: 0 },
+})

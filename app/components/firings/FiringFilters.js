@@ -1,0 +1,43 @@
+import { useWords } from '../../context/WordsContext.js'
+import { useSheets } from '../../hooks/useSheets.js'
+import { Chip } from '../core/Choices.js'
+import { coneOptions } from '../core/ConeField.js'
+import { Row } from '../core/Layout.js'
+import { OptionSheet } from '../core/OptionSheet.js'
+
+function FilterChip({ title, all, options, value, onChange }) {
+  const present = useSheets()
+  const chosen = options.find(option => option.id === value)?.title ?? value ?? all
+
+  async function pick() {
+    const picked = await present(OptionSheet, { title, options: [{ id: null, title: all }, ...options], value })
+    if (picked) onChange(picked.id)
+  }
+
+  return (
+    <Chip grow icon='chevron-down' title={chosen} label={`${title}: ${chosen}`} isOn={value !== null} onPress={pick} />
+  )
+}
+
+export function FiringFilters({ choices: { kilns, cones }, filter, onChange }) {
+  const words = useWords()
+  const { t } = words
+  return (
+    <Row wrap gap={6}>
+      <FilterChip
+        title={t('firings.byKiln')}
+        all={t('firings.allKilns')}
+        options={kilns.map(({ kiln, kilnKey }) => ({ id: kilnKey, title: kiln }))}
+        value={filter.kilnKey}
+        onChange={kilnKey => onChange({ ...filter, kilnKey })}
+      />
+      <FilterChip
+        title={t('firings.byCone')}
+        all={t('firings.allCones')}
+        options={coneOptions(cones, words)}
+        value={filter.cone}
+        onChange={cone => onChange({ ...filter, cone })}
+      />
+    </Row>
+  )
+}

@@ -1,0 +1,55 @@
+import { observer } from 'mobx-react-lite'
+import { useCallback } from 'react'
+
+import { isHotBisque } from '../../../pottery/cones.js'
+import { useStudio } from '../../context/StudioContext.js'
+import { useWords } from '../../context/WordsContext.js'
+import { useOnce } from '../../hooks/useLive.js'
+import { Card, Fact, Note } from '../core/Layout.js'
+
+const MISMATCHES_SHOWN = 5
+
+export const NextTimeHint = observer(function NextTimeHint({ form }) {
+  const { firings } = useStudio()
+  const { t, date } = useWords()
+  const { kiln } = form.fields
+  const { data } = useOnce(useCallback(() => firings.lastNextTime(kiln), [firings, kiln]))
+  return (
+    data && (
+      <Card>
+        <Fact label={t('results.lastNextTime', { date: date(data.date) })}>{data.nextTime}</Fact>
+      </Card>
+    )
+  )
+})
+
+export function HotBisqueWarning({ type, cone }) {
+  const { t } = useWords()
+  return isHotBisque({ type, cone }) && <Note tone='warning'>{t('load.hotBisque', { cone })}</Note>
+}
+
+/** Glazes in the load that are meant for another cone. `pieceIds` is memoised. */
+export function MismatchWarnings({ type, cone, pieceIds }) {
+  const { firings } = useStudio()
+  const { t } = useWords()
+  const { data = [] } = useOnce(
+    useCallback(() => firings.coneMismatches({ type, cone, pieceIds }), [firings, type, cone, pieceIds]),
+  )
+  return (
+    <>
+      {data.slice(0, MISMATCHES_SHOWN).map(glaze => (
+        <Note key={glaze.id} tone='warning'>
+          {t('load.mismatch', {
+            glaze: glaze.name,
+            glazeCone: glaze.cone,
+            cone,
+            pieces: glaze.count === 1 ? glaze.pieceName : t('common.pieces', { count: glaze.count }),
+          })}
+        </Note>
+      ))}
+      {data.length > MISMATCHES_SHOWN && (
+        <Note tone='warning'>{t('load.moreMismatches', { count: data.length - MISMATCHES_SHOWN })}</Note>
+      )}
+    </>
+  )
+}

@@ -1,0 +1,114 @@
+import { observer } from 'mobx-react-lite'
+import { useCallback, useMemo, useState } from 'react'
+
+import { useStudio } from '../../context/StudioContext.js'
+import { useWords } from '../../context/WordsContext.js'
+import { useRows } from '../../hooks/useLive.js'
+import { useSheets } from '../../hooks/useSheets.js'
+import { dotted } from '../../locales/words.js'
+import { Button } from '../core/Button.js'
+import { TickRow } from '../core/Choices.js'
+import { Copy } from '../core/Copy.js'
+import { Actions, Hint, Row, Section, Stack } from '../core/Layout.js'
+import { WindowedList } from '../core/List.js'
+import { SearchField } from '../core/SearchField.js'
+import { Sheet } from '../core/Sheet.js'
+import { isTicked } from '../shelf/PieceCard.js'
+import { PieceMarks, StageBadge } from '../shelf/StageBadge.js'
+
+const SHOWN_IN_EDITOR = 6
+
+const LoadRow = observer(function LoadRow({ piece, load }) {
+  const detail = dotted(piece.clayBody, ...new Set(piece.glazes))
+  return (
+    <TickRow checked={isTicked(load, piece.id)} onPress={() => load.toggle(piece.id)}>
+      <Row spread wrap gap={4}>
+        <Copy>{piece.name}</Copy>
+        <Row wrap gap={6}>
+          <PieceMarks piece={piece} />
+          <StageBadge stage={piece.stage} />
+        </Row>
+      </Row>
+      {Boolean(detail) && <Hint numberOfLines={1}>{detail}</Hint>}
+    </TickRow>
+  )
+})
+
+function useLoadChoices({ type, firingId, pinnedIds, search }) {
+  const { firings } = useStudio()
+  const choice = useMemo(() => ({ type, firingId, pinnedIds, search }), [type, firingId, pinnedIds, search])
+  return { choice, window: useRows(useMemo(() => firings.loadChoices(choice), [firings, choice])) }
+}
+
+const BulkButtons = observer(function BulkButtons({ load, choice, window }) {
+  const { firings } = useStudio()
+  const { t } = useWords()
+  return (
+    <Actions>
+      {window.summary?.anySuited && (
+        <Button
+          title={t(`load.selectAll.${choice.type}`)}
+          onPress={async () => load.add(await firings.suitedPieces(choice))}
+        />
+      )}
+      {load.size > 0 && <Button title={t('common.selectNone')} onPress={load.clear} />}
+    </Actions>
+  )
+})
+
+const LoadCount = observer(({ load }) => (
+  <Hint aria-live='polite'>{useWords().t('common.selected', { count: load.size })}</Hint>
+))
+
+function LoadSheet({ load, onDone, ...start }) {
+  const { t } = useWords()
+  const [search, setSearch] = useState('')
+  const { choice, window } = useLoadChoices({ ...start, search })
+  const renderRow = useCallback(piece => <LoadRow piece={piece} load={load} />, [load])
+  return (
+    <Sheet title={t('load.title')} tall>
+      <SearchField label={t('shelf.search')} search={search} onSearch={setSearch} />
+      <BulkButtons {...{ load, choice, window }} />
+      <WindowedList
+        bare
+        window={window}
+        view={search}
+        renderRow={renderRow}
+        empty={<Hint>{t('common.noMatches')}</Hint>}
+      />
+      <Row spread>
+        <LoadCount load={load} />
+        <Button kind='filled' title={t('common.done')} onPress={() => onDone()} />
+      </Row>
+    </Sheet>
+  )
+}
+
+/** The likeliest few pieces, and the way to all of them. */
+export const LoadPicker = observer(function LoadPicker({ form, firingId }) {
+  const { t } = useWords()
+  const present = useSheets()
+  const { load } = form
+  const { type } = form.fields
+  const [pinnedIds, setPinnedIds] = useState(form.openedIds)
+  const { choice, window } = useLoadChoices({ type, firingId, pinnedIds, search: '' })
+  const rows = window.rows ?? []
+
+  async function chooseFromAll() {
+    await present(LoadSheet, { load, type, firingId, pinnedIds: load.ids })
+    setPinnedIds(load.ids)
+  }
+
+  return (
+    <Section title={t('load.title')} action={<LoadCount load={load} />}>
+      {window.rows?.length === 0 && <Hint>{t('load.noPieces')}</Hint>}
+      <BulkButtons {...{ load, choice, window }} />
+      <Stack gap={0}>
+        {rows.slice(0, SHOWN_IN_EDITOR).map(piece => (
+          <LoadRow key={piece.id} piece={piece} load={load} />
+        ))}
+      </Stack>
+      {rows.length > 0 && <Button icon='magnify' title={t('load.chooseFromAll')} onPress={chooseFromAll} />}
+    </Section>
+  )
+})

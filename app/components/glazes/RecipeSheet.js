@@ -1,0 +1,52 @@
+import { observer } from 'mobx-react-lite'
+import { useMemo, useState } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { useStudio } from '../../context/StudioContext.js'
+import { useWords } from '../../context/WordsContext.js'
+import { useRows } from '../../hooks/useLive.js'
+import { Button } from '../core/Button.js'
+import { Hint, Row } from '../core/Layout.js'
+import { WindowedList } from '../core/List.js'
+import { SearchField } from '../core/SearchField.js'
+import { Sheet } from '../core/Sheet.js'
+import { CoatsStepper } from './CoatsStepper.js'
+import { RecipeCard } from './RecipeCard.js'
+
+export function useRecipeSearch() {
+  const { recipes } = useStudio()
+  const [search, setSearch] = useState('')
+  return { search, setSearch, window: useRows(useMemo(() => recipes.matching(search), [recipes, search])) }
+}
+
+/** Answers `{ recipe, coats }`. With `asksCoats`, it may instead answer `{}`, which asks for a new recipe. */
+export const RecipeSheet = observer(function RecipeSheet({ title, asksCoats, onDone }) {
+  const { t } = useWords()
+  const { search, setSearch, window } = useRecipeSearch()
+  const [coats, setCoats] = useState(null)
+
+  return (
+    <Sheet title={title} tall>
+      <SearchField label={t('glazes.search')} search={search} onSearch={setSearch} />
+      {asksCoats && (
+        <Row spread wrap>
+          <CoatsStepper coats={coats} onChange={setCoats} />
+          <Button kind='plain' icon='plus' title={t('glazes.add')} onPress={() => onDone({})} />
+        </Row>
+      )}
+      <WindowedList
+        bare
+        window={window}
+        view={search}
+        empty={<Hint>{t(search ? 'common.noMatches' : 'glazes.empty')}</Hint>}
+        renderRow={recipe => (
+          <View style={styles.row}>
+            <RecipeCard recipe={recipe} onPress={() => onDone({ recipe, coats })} />
+          </View>
+        )}
+      />
+    </Sheet>
+  )
+})
+
+const styles = StyleSheet.create({ row: { paddingBottom: 8 } })

@@ -1,0 +1,18 @@
+import { useWords } from '../../context/WordsContext.js'
+import { Copy } from '../core/Copy.js'
+import { Note, Stack } from '../core/Layout.js'
+
+export const totalWarningKey = ({ isOver }) => (isOver ? 'recipe.totalOver' : 'recipe.totalUnder')
+
+export function RecipeTotal({ total, isEmpty }) {
+  const { t, percent } = useWords()
+  const warns = total.isOff && !isEmpty
+  return (
+    <Stack gap={4} aria-live='polite'>
+      <Copy kind='strong' tone={warns ? 'warning' : 'text'}>
+        {t('recipe.total', { total: percent(total.total) })}
+      </Copy>
+      {warns && <Note tone='warning'>{t(totalWarningKey(total))}</Note>}
+    </Stack>
+  )
+}

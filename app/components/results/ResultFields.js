@@ -1,0 +1,106 @@
+import { observer } from 'mobx-react-lite'
+import { useState } from 'react'
+
+import { VERDICTS, WITNESS_CONES } from '../../../pottery/outcomes.js'
+import { LIMITS } from '../../../pottery/schemas.js'
+import { convertTemperature } from '../../../pottery/units.js'
+import { useWords } from '../../context/WordsContext.js'
+import { Button } from '../core/Button.js'
+import { Choices } from '../core/Choices.js'
+import { ConeField } from '../core/ConeField.js'
+import { DateField, Field } from '../core/Field.js'
+import { Stack } from '../core/Layout.js'
+import { MeasureField } from '../core/MeasureField.js'
+
+const KILN_FIELDS = [...WITNESS_CONES, 'actualMinutes', 'peakTemp', 'nextTime']
+
+const KilnDetails = observer(function KilnDetails({ form, problems }) {
+  const { t } = useWords()
+  const { fields, firing } = form
+  return (
+    <>
+      {WITNESS_CONES.map(shelf => (
+        <ConeField
+          key={shelf}
+          label={t(`results.${shelf}`)}
+          value={fields[shelf]}
+          near={firing.cone}
+          unit={firing.tempUnit}
+          onChange={cone => form.change({ [shelf]: cone })}
+        />
+      ))}
+      <MeasureField
+        label={t('results.durationField')}
+        inputMode='text'
+        placeholder={t('results.durationExample')}
+        measure={{ amount: fields.duration, unit: 'hours' }}
+        unit='hours'
+        ruleUnit='minutes'
+        convert={minutesToHours}
+        problem={problems.actualMinutes}
+        onChange={({ amount }) => form.change({ duration: amount })}
+      />
+      <MeasureField
+        label={t('results.peakField', { unit: firing.tempUnit })}
+        measure={fields.peak}
+        unit={firing.tempUnit}
+        convert={convertTemperature}
+        problem={problems.peakTemp}
+        onChange={peak => form.change({ peak })}
+      />
+      <Field
+        multiline
+        label={t('results.nextTime')}
+        placeholder={t('results.nextTimeHint')}
+        value={fields.nextTime}
+        problem={problems.nextTime}
+        limit={LIMITS.notes}
+        onChange={nextTime => form.change({ nextTime })}
+      />
+    </>
+  )
+})
+
+const minutesToHours = minutes => minutes / 60
+
+/** What is asked about the firing as a whole. */
+export const ResultFields = observer(function ResultFields({ form, problems }) {
+  const { t } = useWords()
+  const { fields } = form
+  const [isUnfolded, setUnfolded] = useState(() => KILN_FIELDS.some(field => form.values[field]))
+  if (!isUnfolded && KILN_FIELDS.some(field => problems[field])) setUnfolded(true)
+
+  return (
+    <Stack gap={16}>
+      <Field
+        multiline
+        label={t('results.notes')}
+        placeholder={t('results.notesHint')}
+        value={fields.resultNotes}
+        problem={problems.resultNotes}
+        limit={LIMITS.notes}
+        onChange={resultNotes => form.change({ resultNotes })}
+      />
+      <Choices
+        canClear
+        label={t('results.verdict')}
+        options={VERDICTS}
+        titleOf={verdict => t(`verdict.${verdict}`)}
+        value={fields.verdict}
+        onChange={verdict => form.change({ verdict })}
+      />
+      <DateField
+        label={t('results.date')}
+        value={fields.unloadedOn}
+        onChange={unloadedOn => form.change({ unloadedOn })}
+      />
+      <Button
+        icon={isUnfolded ? 'chevron-up' : 'chevron-down'}
+        title={t('results.kilnDetails')}
+        aria-expanded={isUnfolded}
+        onPress={() => setUnfolded(!isUnfolded)}
+      />
+      {isUnfolded && <KilnDetails form={form} problems={problems} />}
+    </Stack>
+  )
+})

@@ -1,0 +1,109 @@
+import { observer } from 'mobx-react-lite'
+import { View } from 'react-native'
+import { ProgressBar } from 'react-native-paper'
+
+import { localDate } from '../../../pottery/calendar.js'
+import { RefusedBackup } from '../../../pottery/readBackup.js'
+import { useStudio } from '../../context/StudioContext.js'
+import { useLook } from '../../context/ThemeContext.js'
+import { useWords } from '../../context/WordsContext.js'
+import { useSubmit } from '../../hooks/useAttempt.js'
+import { useSheets } from '../../hooks/useSheets.js'
+import { translatorFor } from '../../locales/translator.js'
+import { Button } from '../core/Button.js'
+import { ConfirmSheet } from '../core/ConfirmSheet.js'
+import { Copy } from '../core/Copy.js'
+import { FooterCard } from '../core/FooterCard.js'
+import { Hint, Note, Section } from '../core/Layout.js'
+
+export const BackupProgress = observer(function BackupProgress() {
+  const { progress } = useStudio().backup
+  const { t } = useWords()
+  const { colors } = useLook()
+  if (!progress) return null
+  return (
+    <FooterCard>
+      <Copy aria-live='polite'>{t(`backup.${progress.step}`)}</Copy>
+      <View style={{ height: 4 }}>
+        <ProgressBar
+          aria-label={t(`backup.${progress.step}`)}
+          animatedValue={progress.fraction}
+          color={colors.accent}
+          style={{ backgroundColor: colors.rule }}
+        />
+      </View>
+    </FooterCard>
+  )
+})
+
+export function DataSection() {
+  const { backup, eraser, notices, preferences } = useStudio()
+  const { t, date, list } = useWords()
+  const present = useSheets()
+  const { submit, isBusy, failure } = useSubmit({
+    describe: error =>
+      error instanceof RefusedBackup
+        ? `${t(`backup.refused.${error.reason}`, error.place)} ${t('backup.untouched')}`
+        : null,
+  })
+
+  const contents = counts =>
+    list(['pieces', 'recipes', 'firings', 'questions'].map(kind => t(`common.${kind}`, { count: counts[kind] })))
+
+  async function restore() {
+    const opened = await backup.open()
+    if (!opened) return
+    const message = [
+      opened.exportedAt && t('backup.madeOn', { date: date(localDate(new Date(opened.exportedAt))) }),
+      t('backup.holds', { contents: contents(opened.holds) }),
+      t('backup.replaces', { contents: contents(opened.replaces) }),
+    ]
+    if (
+      !(await present(ConfirmSheet, {
+        title: t('backup.restoreTitle'),
+        message: message.filter(Boolean).join('\n\n'),
+        confirm: t('backup.restoreConfirm'),
+      }))
+    )
+      return
+    await backup.restore(opened)
+    notices.show({ message: t('backup.restored') })
+  }
+
+  async function erase() {
+    const question = {
+      title: t('erase.title'),
+      message: t('erase.message'),
+      confirm: t('erase.confirm'),
+      other: t('erase.exportFirst'),
+      isDestructive: true,
+    }
+    const answer = await present(ConfirmSheet, question)
+    if (answer === 'other') return backup.export().then(erase)
+    if (!answer) return
+    await eraser.eraseAll()
+    // The language has just gone back to the device's.
+    notices.show({ message: translatorFor(preferences.language)('erase.done') })
+  }
+
+  return (
+    <Section title={t('backup.title')}>
+      <Hint>{t('backup.hint')}</Hint>
+      {failure && <Note tone='danger'>{failure}</Note>}
+      <Button
+        icon='export-variant'
+        title={t('backup.export')}
+        disabled={isBusy}
+        onPress={() => submit(() => backup.export())}
+      />
+      <Button icon='backup-restore' title={t('backup.restore')} disabled={isBusy} onPress={() => submit(restore)} />
+      <Button
+        kind='danger'
+        icon='trash-can-outline'
+        title={t('erase.button')}
+        disabled={isBusy}
+        onPress={() => submit(erase)}
+      />
+    </Section>
+  )
+}

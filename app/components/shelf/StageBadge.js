@@ -1,0 +1,64 @@
+import { useEffect, useRef } from 'react'
+import { StyleSheet, View } from 'react-native'
+import Animated, { useAnimatedStyle, useSharedValue, withSequence, withTiming } from 'react-native-reanimated'
+
+import { useLook } from '../../context/ThemeContext.js'
+import { useWords } from '../../context/WordsContext.js'
+import { BROKEN_ICON, STAGE_ICONS } from '../../style/tokens.js'
+import { Tag } from '../core/Layout.js'
+
+export function StageBadge({ stage }) {
+  const { t } = useWords()
+  const { fill, label } = useLook().colors.stages[stage]
+  return (
+    <View style={[styles.badge, { backgroundColor: fill }]}>
+      <Tag icon={STAGE_ICONS[stage]} tone={label}>
+        {t(`stage.${stage}`)}
+      </Tag>
+    </View>
+  )
+}
+
+/** Swells when its piece changes stage, but not when a list reuses it for another. Reduced motion skips the timings. */
+export function PieceBadge({ piece: { id, stage } }) {
+  const scale = useSharedValue(1)
+  const last = useRef({ id, stage })
+  const swelling = useAnimatedStyle(() => ({ transform: [{ scale: scale.get() }] }))
+
+  useEffect(() => {
+    if (last.current.id === id && last.current.stage !== stage) {
+      scale.set(withSequence(withTiming(1.2, { duration: 110 }), withTiming(1, { duration: 160 })))
+    }
+    last.current = { id, stage }
+  }, [id, stage, scale])
+
+  return (
+    <Animated.View style={[styles.holder, swelling]}>
+      <StageBadge stage={stage} />
+    </Animated.View>
+  )
+}
+
+/** The marks that sit beside a stage. */
+export function PieceMarks({ piece }) {
+  const { t } = useWords()
+  if (piece.brokenOn) {
+    return (
+      <Tag icon={BROKEN_ICON} tone='danger'>
+        {t('stage.broken')}
+      </Tag>
+    )
+  }
+  return (
+    Boolean(piece.inKiln) && (
+      <Tag icon='timer-sand' tone='warning'>
+        {t('piece.inKiln')}
+      </Tag>
+    )
+  )
+}
+
+const styles = StyleSheet.create({
+  holder: { maxWidth: '100%' },
+  badge: { paddingHorizontal: 8, paddingVertical: 3, borderRadius: 12, maxWidth: '100%' },
+})

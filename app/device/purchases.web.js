@@ -1,0 +1,3 @@
+import { LocalPurchases } from './LocalPurchases.js'
+
+export const createPurchases = storage => new LocalPurchases(storage)

@@ -1,0 +1,20 @@
+import { StackActions, useNavigation } from '@react-navigation/native'
+import { useMemo } from 'react'
+
+export function useGoTo() {
+  const navigation = useNavigation()
+  return useMemo(
+    () => ({
+      /** A record's page, on top of the current tab. */
+      detail: (screen, id) => navigation.dispatch(StackActions.push(screen, { id })),
+      editor: (screen, params) => navigation.navigate(screen, params),
+      /** A tab's own page, or a record's page on top of it. Closes any editor. */
+      tab(tab, screen = tab, params) {
+        const target = { screen: `${tab}Tab`, params: { screen, params, initial: screen === tab, pop: true } }
+        navigation.navigate('Tabs', target, { pop: true })
+      },
+      back: () => navigation.goBack(),
+    }),
+    [navigation],
+  )
+}

@@ -1,0 +1,59 @@
+import { noonOn } from '../../pottery/calendar.js'
+import { coneTemperature } from '../../pottery/cones.js'
+import { DEFECTS } from '../../pottery/outcomes.js'
+import { foldText } from '../../pottery/text.js'
+import { convertLength, convertRate, convertTemperature, FULL_SPEED } from '../../pottery/units.js'
+import { translatorFor } from './translator.js'
+
+export const dotted = (...parts) => parts.flat().filter(Boolean).join(' · ')
+
+export const LENGTH_DIGITS = { mm: 2, in: 3 }
+
+/** Everything that turns a value into words, for one language and one choice of units. */
+export function createWords({ language, locale, tempUnit, lengthUnit }) {
+  const t = translatorFor(language)
+  const numberFormats = {}
+  const dates = new Intl.DateTimeFormat(locale, { year: 'numeric', month: 'short', day: 'numeric' })
+  const days = new Intl.DateTimeFormat(locale, { month: 'short', day: 'numeric' })
+
+  /** Ungrouped, so that it can be typed back in. */
+  const number = (value, digits = 0) =>
+    (numberFormats[digits] ??= new Intl.NumberFormat(locale, {
+      maximumFractionDigits: digits,
+      useGrouping: false,
+      numberingSystem: 'latn',
+    })).format(value)
+
+  const temperature = (value, from, to = tempUnit) => `${number(convertTemperature(value, from, to))} °${to}`
+
+  function duration(total) {
+    const hours = Math.floor(Math.round(total) / 60)
+    const minutes = Math.round(total) % 60
+    return t(!hours ? 'time.minutes' : minutes ? 'time.hoursMinutes' : 'time.hours', { hours, minutes })
+  }
+
+  return {
+    t,
+    locale,
+    tempUnit,
+    lengthUnit,
+    number,
+    temperature,
+    duration,
+    date: date => dates.format(noonOn(date)),
+    day: date => days.format(noonOn(date)),
+    percent: value => t('unit.percent', { value: number(value, 2) }),
+    length: mm =>
+      `${number(convertLength(mm, 'mm', lengthUnit), LENGTH_DIGITS[lengthUnit])} ${t(`unit.${lengthUnit}`)}`,
+    rate: (value, from, to = tempUnit) =>
+      value === FULL_SPEED
+        ? t('segment.fullSpeed')
+        : t('unit.rate', { value: number(convertRate(value, from, to)), unit: to }),
+    cone: cone => t('cone.named', { cone }),
+    coneHeat: (cone, unit = tempUnit) => temperature(coneTemperature(cone, unit), unit, unit),
+    form: ({ builtIn, name }) => (builtIn ? t(`form.${name}`) : name),
+    list: items => items.join(t('common.listSeparator')),
+    defectsNamedBy: word =>
+      DEFECTS.filter(defect => foldText(t(`defect.${defect}`)).includes(word) || defect.startsWith(word)),
+  }
+}

@@ -1,0 +1,57 @@
+import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
+import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { createNativeStackNavigator } from '@react-navigation/native-stack'
+import { useMemo } from 'react'
+import { enableScreens } from 'react-native-screens'
+
+import { SheetHost } from '../components/core/SheetHost.js'
+import { useToastOffers } from '../components/shelf/usePieceActions.js'
+import { useLook } from '../context/ThemeContext.js'
+import { FloatingTabs } from './FloatingTabs.js'
+import { LINKS } from './links.js'
+import { MODALS, TABS } from './screens.js'
+
+// Already the case on phones. In a browser it takes the other tabs out of the page.
+enableScreens()
+
+const Stack = createNativeStackNavigator()
+const Tab = createBottomTabNavigator()
+
+const BARE = { headerShown: false }
+const DOCUMENT_TITLE = { enabled: false }
+
+const toScreen = ({ name, component }) => <Stack.Screen key={name} name={name} component={component} />
+
+function Tabs() {
+  useToastOffers()
+  return (
+    <Tab.Navigator tabBar={props => <FloatingTabs {...props} />} screenOptions={{ ...BARE, popToTopOnBlur: true }}>
+      {TABS.map(tab => (
+        <Tab.Screen key={tab.name} name={`${tab.name}Tab`}>
+          {() => <Stack.Navigator screenOptions={BARE}>{[tab, ...tab.details].map(toScreen)}</Stack.Navigator>}
+        </Tab.Screen>
+      ))}
+    </Tab.Navigator>
+  )
+}
+
+export function Navigation() {
+  const { colors } = useLook()
+  const theme = useMemo(
+    () => ({
+      ...DefaultTheme,
+      dark: colors.scheme === 'dark',
+      colors: { ...DefaultTheme.colors, background: colors.page, card: colors.band },
+    }),
+    [colors],
+  )
+
+  return (
+    <NavigationContainer theme={theme} linking={LINKS} documentTitle={DOCUMENT_TITLE}>
+      <Stack.Navigator screenOptions={BARE} screenLayout={({ children }) => <SheetHost>{children}</SheetHost>}>
+        <Stack.Screen name='Tabs' component={Tabs} />
+        <Stack.Group screenOptions={{ presentation: 'modal' }}>{MODALS.map(toScreen)}</Stack.Group>
+      </Stack.Navigator>
+    </NavigationContainer>
+  )
+}

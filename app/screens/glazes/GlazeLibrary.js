@@ -1,0 +1,44 @@
+import { observer } from 'mobx-react-lite'
+import { useCallback } from 'react'
+
+import { Button } from '../../components/core/Button.js'
+import { EmptyState } from '../../components/core/Layout.js'
+import { WindowedList } from '../../components/core/List.js'
+import { Page } from '../../components/core/Page.js'
+import { SearchField } from '../../components/core/SearchField.js'
+import { RecipeCard } from '../../components/glazes/RecipeCard.js'
+import { useRecipeSearch } from '../../components/glazes/RecipeSheet.js'
+import { useWords } from '../../context/WordsContext.js'
+import { useGoTo } from '../../hooks/useGoTo.js'
+
+export const GlazeLibrary = observer(function GlazeLibrary() {
+  const { t } = useWords()
+  const goTo = useGoTo()
+  const { search, setSearch, window } = useRecipeSearch()
+  const hasAny = window.summary?.hasAny
+  const add = () => goTo.editor('RecipeEditor')
+  const open = useCallback(recipe => goTo.detail('RecipeDetail', recipe.id), [goTo])
+  const renderRow = useCallback(recipe => <RecipeCard recipe={recipe} onPress={open} />, [open])
+
+  return (
+    <Page
+      title={t('tab.glazes')}
+      pinned={hasAny && <SearchField label={t('glazes.search')} search={search} onSearch={setSearch} />}
+      plus={hasAny && { label: t('glazes.add'), onPress: add }}>
+      <WindowedList
+        window={window}
+        view={search}
+        renderRow={renderRow}
+        empty={
+          hasAny ? (
+            <EmptyState title={t('common.noMatches')} hint={t('glazes.noMatchesHint')} />
+          ) : (
+            <EmptyState title={t('glazes.empty')} hint={t('glazes.emptyHint')}>
+              <Button kind='filled' icon='plus' title={t('glazes.add')} onPress={add} />
+            </EmptyState>
+          )
+        }
+      />
+    </Page>
+  )
+})

@@ -1,0 +1,105 @@
+import { observer } from 'mobx-react-lite'
+import { useCallback, useState } from 'react'
+
+import { BackendFailure } from '../../api/Backend.js'
+import { Button } from '../../components/core/Button.js'
+import { Choices } from '../../components/core/Choices.js'
+import { Copy, Icon } from '../../components/core/Copy.js'
+import { Card, Heading, Hint, Note, Row, Stack } from '../../components/core/Layout.js'
+import { Page, Scroll } from '../../components/core/Page.js'
+import { LegalLinks } from '../../components/settings/LegalLinks.js'
+import { useStudio } from '../../context/StudioContext.js'
+import { useWords } from '../../context/WordsContext.js'
+import { TEST_OUTCOMES } from '../../device/LocalPurchases.js'
+import { useSubmit } from '../../hooks/useAttempt.js'
+import { useGoTo } from '../../hooks/useGoTo.js'
+import { useOnce } from '../../hooks/useLive.js'
+import { dotted } from '../../locales/words.js'
+
+const BENEFITS = { questions: 'lightbulb-on-outline', ads: 'eye-off-outline', support: 'lifebuoy' }
+
+function TestControls({ purchases }) {
+  const { t } = useWords()
+  const [outcome, setOutcome] = useState(purchases.outcome)
+
+  function choose(chosen) {
+    purchases.setOutcome(chosen)
+    setOutcome(chosen)
+  }
+
+  return (
+    <Card>
+      <Note tone='warning' icon='test-tube'>
+        {t('pro.testNotice')}
+      </Note>
+      <Choices
+        label={t('pro.testOutcome')}
+        options={TEST_OUTCOMES}
+        titleOf={option => t(`pro.test.${option}`)}
+        value={outcome}
+        onChange={choose}
+      />
+    </Card>
+  )
+}
+
+/** A failure from our backend comes after the store has taken the payment. */
+const failureKeyOf = error =>
+  error.code === 'invalid-receipt' ? 'pro.refused' : error instanceof BackendFailure ? 'pro.unconfirmed' : 'pro.failed'
+
+export const Paywall = observer(function Paywall() {
+  const { pro, quota, network, purchases, notices } = useStudio()
+  const { t, date } = useWords()
+  const goTo = useGoTo()
+  const { online } = network
+  const plans = useOnce(
+    useCallback(async () => (online || purchases.isTest ? pro.getPlans() : undefined), [pro, purchases, online]),
+  )
+  const { submit, isBusy, failure } = useSubmit({ describe: error => t(failureKeyOf(error)) })
+  const disabled = !online || isBusy
+
+  const finish = start =>
+    submit(async () => {
+      const { status, isPro } = await start()
+      const outcome = status === 'pending' || status === 'cancelled' ? status : isPro ? 'welcome' : 'nothingToRestore'
+      notices.show({ message: t(`pro.${outcome}`) })
+      goTo.tab('Settings')
+    })
+
+  return (
+    <Page title={t('pro.title')} exit='close'>
+      <Scroll>
+        {quota.isUsedUp && <Heading>{t('quota.usedUp')}</Heading>}
+        {!pro.isPro && <Copy>{t('quota.returnOn', { date: date(quota.resetsOn) })}</Copy>}
+        <Card style={{ gap: 12 }}>
+          {Object.entries(BENEFITS).map(([benefit, icon]) => (
+            <Row key={benefit} gap={12}>
+              <Icon name={icon} size={24} tone='accent' />
+              <Copy kind='strong'>{t(`pro.benefit.${benefit}`)}</Copy>
+            </Row>
+          ))}
+        </Card>
+        <Stack>
+          {!online && <Note tone='danger'>{t('pro.offline')}</Note>}
+          {online && (plans.error || plans.data?.length === 0) && (
+            <Note tone='danger'>{t('pro.storeUnavailable')}</Note>
+          )}
+          {failure && <Note tone='danger'>{failure}</Note>}
+          {plans.data?.map(({ id, price }) => (
+            <Button
+              key={id}
+              kind='filled'
+              title={dotted(t(`pro.plan.${id}`), price ? t(`pro.price.${id}`, { price }) : t('pro.testPrice'))}
+              disabled={disabled || pro.isPro}
+              onPress={() => finish(() => pro.purchase(id))}
+            />
+          ))}
+          <Hint>{t('pro.renewal')}</Hint>
+          <Button title={t('pro.restore')} disabled={disabled} onPress={() => finish(() => pro.restore())} />
+        </Stack>
+        {purchases.isTest && <TestControls purchases={purchases} />}
+        <LegalLinks />
+      </Scroll>
+    </Page>
+  )
+})

@@ -1,0 +1,101 @@
+import { useFocusEffect } from '@react-navigation/native'
+import { observer } from 'mobx-react-lite'
+import { useCallback } from 'react'
+
+import { Button } from '../../components/core/Button.js'
+import { Copy } from '../../components/core/Copy.js'
+import { EmptyState, Row } from '../../components/core/Layout.js'
+import { WindowedList } from '../../components/core/List.js'
+import { Page } from '../../components/core/Page.js'
+import { SearchField } from '../../components/core/SearchField.js'
+import { AdSlot } from '../../components/shelf/AdSlot.js'
+import { PieceCard } from '../../components/shelf/PieceCard.js'
+import { SelectionBar } from '../../components/shelf/SelectionBar.js'
+import { StageChips } from '../../components/shelf/StageChips.js'
+import { usePieceActions } from '../../components/shelf/usePieceActions.js'
+import { useStudio } from '../../context/StudioContext.js'
+import { useWords } from '../../context/WordsContext.js'
+import { onDismissKey } from '../../device/leaving'
+import { useGoTo } from '../../hooks/useGoTo.js'
+import { useRows } from '../../hooks/useLive.js'
+
+const SelectionHead = observer(function SelectionHead({ shelf, total }) {
+  const { t } = useWords()
+  const { size, clear } = shelf.selection
+  const hasAll = size > 0 && size === total
+  return (
+    <Row spread wrap gap={0}>
+      <Copy kind='strong' aria-live='polite'>
+        {t('common.selected', { count: size })}
+      </Copy>
+      <Button
+        kind='plain'
+        title={t(hasAll ? 'common.selectNone' : 'common.selectAll')}
+        onPress={hasAll ? clear : shelf.selectAll}
+      />
+    </Row>
+  )
+})
+
+function EmptyShelf({ view: { filter, search, counts }, onAdd }) {
+  const { t } = useWords()
+  if (search.trim()) return <EmptyState title={t('common.noMatches')} hint={t('shelf.noMatchesHint')} />
+  const name = counts.all || counts.broken ? (filter === 'all' ? 'allBroken' : filter) : 'all'
+  return (
+    <EmptyState title={t(`shelf.empty.${name}`)} hint={t(`shelf.empty.${name}Hint`)}>
+      {name === 'all' && <Button kind='filled' icon='plus' title={t('shelf.add')} onPress={onAdd} />}
+    </EmptyState>
+  )
+}
+
+export const Shelf = observer(function Shelf() {
+  const { shelf } = useStudio()
+  const { t } = useWords()
+  const goTo = useGoTo()
+  const actions = usePieceActions()
+  const window = useRows(shelf.source)
+  const { selection } = shelf
+  const view = window.summary
+  const isBare = !view || (!view.counts.all && !view.counts.broken && !view.search)
+  const isSelecting = selection.active
+
+  useFocusEffect(useCallback(() => (isSelecting ? onDismissKey(selection.stop) : undefined), [isSelecting, selection]))
+
+  const add = () => goTo.editor('PieceEditor')
+  const open = useCallback(piece => goTo.detail('PieceDetail', piece.id), [goTo])
+  const advance = useCallback(piece => actions.advance([piece.id], piece.stage), [actions])
+  const renderRow = useCallback(
+    piece => <PieceCard piece={piece} selection={selection} onOpen={open} onAdvance={advance} />,
+    [selection, open, advance],
+  )
+
+  return (
+    <Page
+      title={t('tab.shelf')}
+      action={
+        (!isBare || isSelecting) && (
+          <Button
+            kind='plain'
+            title={t(isSelecting ? 'common.done' : 'common.select')}
+            onPress={isSelecting ? selection.stop : selection.start}
+          />
+        )
+      }
+      pinned={
+        <>
+          <StageChips counts={view?.counts} filter={shelf.filter} onChange={shelf.setFilter} />
+          {isSelecting && <SelectionHead shelf={shelf} total={view?.counts[shelf.filter]} />}
+        </>
+      }
+      plus={!isBare && !isSelecting && { label: t('shelf.add'), onPress: add }}
+      footer={isSelecting ? <SelectionBar actions={actions} /> : <AdSlot />}>
+      <WindowedList
+        window={window}
+        view={view?.filter}
+        renderRow={renderRow}
+        header={!isBare && <SearchField label={t('shelf.search')} search={shelf.search} onSearch={shelf.setSearch} />}
+        empty={view && <EmptyShelf view={view} onAdd={add} />}
+      />
+    </Page>
+  )
+})

@@ -1,0 +1,59 @@
+export const PALETTES = {
+  light: {
+    scheme: 'light',
+    page: '#fafaf7',
+    band: '#efede3',
+    card: '#ffffff',
+    text: '#292521',
+    muted: '#67624f',
+    accent: '#a8482a',
+    onAccent: '#ffffff',
+    danger: '#b01e2f',
+    warning: '#7d5700',
+    good: '#2c4a26',
+    outline: '#878170',
+    rule: '#e3e0d3',
+    terracotta: '#d97757',
+    scrim: 'rgba(28, 26, 23, 0.5)',
+    stages: {
+      greenware: { fill: '#d5e4cf', label: '#2c4a26' },
+      bisque: { fill: '#f6c99a', label: '#66340a' },
+      glazed: { fill: '#b5d0f2', label: '#173d6b' },
+      finished: { fill: '#5a3a2c', label: '#fff6ec' },
+    },
+  },
+  dark: {
+    scheme: 'dark',
+    page: '#1c1a17',
+    band: '#26231f',
+    card: '#302c27',
+    text: '#f2efe6',
+    muted: '#b8b29e',
+    accent: '#e8916f',
+    onAccent: '#1c1a17',
+    danger: '#ff9aa0',
+    warning: '#e6bd5c',
+    good: '#cfe8c8',
+    outline: '#8a8472',
+    rule: '#423d36',
+    terracotta: '#d97757',
+    scrim: 'rgba(0, 0, 0, 0.6)',
+    stages: {
+      greenware: { fill: '#33493a', label: '#cfe8c8' },
+      bisque: { fill: '#80501c', label: '#ffe6c7' },
+      glazed: { fill: '#27508a', label: '#d6e7ff' },
+      finished: { fill: '#ead9c6', label: '#3a2418' },
+    },
+  },
+}
+
+export const RADIUS = { card: 12, control: 5 }
+export const TOUCH = 44
+export const COLUMN_WIDTH = 640
+export const TAB_BAR = { height: 60, gap: 8, maxWidth: 500 }
+
+export const STAGE_ICONS = { greenware: 'leaf', bisque: 'fire', glazed: 'water', finished: 'check-decagram' }
+export const BROKEN_ICON = 'image-broken-variant'
+
+/** Centres content on a wide screen. */
+export const COLUMN = { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' }

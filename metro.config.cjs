@@ -1,0 +1,21 @@
+const http = require('node:http')
+const { getDefaultConfig } = require('expo/metro-config')
+
+const config = getDefaultConfig(__dirname)
+
+// expo-sqlite's engine on the web
+config.resolver.assetExts.push('wasm')
+
+const BACKEND_PATH = /^\/(advisor|quota|entitlement|deletion|support)(\?|$)/
+
+// The web app calls its own origin, so in development Metro passes those calls on to the backend.
+config.server.enhanceMiddleware = metro => (request, response, next) => {
+  const { url, method, headers } = request
+  if (!BACKEND_PATH.test(url) || headers.accept?.includes('text/html')) return metro(request, response, next)
+  const target = { host: '127.0.0.1', port: process.env.EXPO_PUBLIC_API_PORT ?? 8787, path: url, method, headers }
+  request.pipe(
+    http.request(target, reply => reply.pipe(response.writeHead(reply.statusCode, reply.headers))).on('error', next),
+  )
+}
+
+module.exports = config
