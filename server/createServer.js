@@ -1,5 +1,5 @@
 import rateLimit from '@fastify/rate-limit'
-import Fastify from 'fastify'
+import Fastify, { LogController } from 'fastify'
 
 import { advise as realAdvisor } from './advisor/advise.js'
 import { openDatabase } from './db/open.js'
@@ -46,7 +46,7 @@ export async function createServer(settings, { webRoot, advise = realAdvisor, cl
     trustProxy: settings.trustProxy,
     logger: { level: settings.logLevel, stream: logStream },
     // Fastify's own request lines hold the query, and so the installId.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: sendRefusal,
   })
   const stopPruning = pruneHourly(app, db, clock)

@@ -15,9 +15,8 @@ export function isEcho(event) {
   return Boolean(last) && Math.abs(at - last.at) < WINDOW_MS && Math.hypot(x - last.x, y - last.y) < REACH
 }
 
-/** Wraps a press handler so that a double tap runs it once. */
+/** Wraps a press handler so that the second half of a double tap does nothing, on this control or any other. */
 export const oncePerTap = handler => event => {
-  if (isEcho(event)) return
   last = touchOf(event)
   handler()
 }

@@ -1,18 +1,16 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs'
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native'
+import { DefaultTheme, NavigationContainer, useIsFocused } from '@react-navigation/native'
 import { createNativeStackNavigator } from '@react-navigation/native-stack'
 import { useMemo } from 'react'
-import { enableScreens } from 'react-native-screens'
+import { StyleSheet, View } from 'react-native'
 
 import { SheetHost } from '../components/core/SheetHost.js'
 import { useToastOffers } from '../components/shelf/usePieceActions.js'
 import { useLook } from '../context/ThemeContext.js'
+import { COVERED_STYLE, PRESENTATION } from '../device/stacking'
 import { FloatingTabs } from './FloatingTabs.js'
 import { LINKS } from './links.js'
 import { MODALS, TABS } from './screens.js'
-
-// Already the case on phones. In a browser it takes the other tabs out of the page.
-enableScreens()
 
 const Stack = createNativeStackNavigator()
 const Tab = createBottomTabNavigator()
@@ -22,13 +20,29 @@ const DOCUMENT_TITLE = { enabled: false }
 
 const toScreen = ({ name, component }) => <Stack.Screen key={name} name={name} component={component} />
 
+function Coverable({ children }) {
+  return <View style={[StyleSheet.absoluteFill, !useIsFocused() && COVERED_STYLE]}>{children}</View>
+}
+
+const inTab = ({ children }) => <Coverable>{children}</Coverable>
+
+const withSheets = ({ children }) => (
+  <Coverable>
+    <SheetHost>{children}</SheetHost>
+  </Coverable>
+)
+
 function Tabs() {
   useToastOffers()
   return (
     <Tab.Navigator tabBar={props => <FloatingTabs {...props} />} screenOptions={{ ...BARE, popToTopOnBlur: true }}>
       {TABS.map(tab => (
         <Tab.Screen key={tab.name} name={`${tab.name}Tab`}>
-          {() => <Stack.Navigator screenOptions={BARE}>{[tab, ...tab.details].map(toScreen)}</Stack.Navigator>}
+          {() => (
+            <Stack.Navigator screenOptions={{ ...BARE, presentation: PRESENTATION.detail }} screenLayout={inTab}>
+              {[tab, ...tab.details].map(toScreen)}
+            </Stack.Navigator>
+          )}
         </Tab.Screen>
       ))}
     </Tab.Navigator>
@@ -48,9 +62,9 @@ export function Navigation() {
 
   return (
     <NavigationContainer theme={theme} linking={LINKS} documentTitle={DOCUMENT_TITLE}>
-      <Stack.Navigator screenOptions={BARE} screenLayout={({ children }) => <SheetHost>{children}</SheetHost>}>
+      <Stack.Navigator screenOptions={BARE} screenLayout={withSheets}>
         <Stack.Screen name='Tabs' component={Tabs} />
-        <Stack.Group screenOptions={{ presentation: 'modal' }}>{MODALS.map(toScreen)}</Stack.Group>
+        <Stack.Group screenOptions={{ presentation: PRESENTATION.editor }}>{MODALS.map(toScreen)}</Stack.Group>
       </Stack.Navigator>
     </NavigationContainer>
   )

@@ -1,9 +1,10 @@
-import { makeAutoObservable, runInAction } from 'mobx'
+import { runInAction } from 'mobx'
 
 import { questionSchema } from '../../pottery/advisor.js'
 import { validate } from '../../pottery/problems.js'
 import { BackendFailure } from '../api/Backend.js'
 import * as questions from '../db/questions.js'
+import { autoObservable } from './autoObservable.js'
 
 const BLANK = {
   glaze: { recipe: '', cone: '6', finish: 'glossy' },
@@ -26,7 +27,7 @@ export class AdvisorStore {
 
   constructor(deps) {
     this.#deps = deps
-    makeAutoObservable(this, { draftOf: false, statusOf: false })
+    autoObservable(this, { draftOf: false, statusOf: false })
   }
 
   get mode() {

@@ -1,8 +1,7 @@
-import { makeAutoObservable } from 'mobx'
-
 import { writeBackup } from '../../pottery/backupFormat.js'
 import { readBackup } from '../../pottery/readBackup.js'
 import { countRecords, dumpTables, replaceTables } from '../db/backup.js'
+import { autoObservable } from './autoObservable.js'
 
 const nextFrame = () => new Promise(resolve => setTimeout(resolve))
 
@@ -13,7 +12,7 @@ export class BackupStore {
 
   constructor(deps) {
     this.#deps = deps
-    makeAutoObservable(this)
+    autoObservable(this)
   }
 
   setProgress(step, fraction = 0) {

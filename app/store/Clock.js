@@ -1,6 +1,5 @@
-import { makeAutoObservable } from 'mobx'
-
 import { localDate } from '../../pottery/calendar.js'
+import { autoObservable } from './autoObservable.js'
 
 /** The device's time. `tickedAt` moves when the studio wakes, so what depends on the date redraws. */
 export class Clock {
@@ -10,7 +9,7 @@ export class Clock {
     this.now = now
     this.utcOffsetMinutes = utcOffsetMinutes
     this.tickedAt = now()
-    makeAutoObservable(this, { now: false, utcOffsetMinutes: false })
+    autoObservable(this, { now: false, utcOffsetMinutes: false })
   }
 
   get today() {

@@ -1,5 +1,7 @@
 import debounce from 'lodash.debounce'
-import { makeAutoObservable, observable, runInAction } from 'mobx'
+import { observable, runInAction } from 'mobx'
+
+import { autoObservable } from './autoObservable.js'
 
 const PREFIX = 'draft:'
 const NOTHING = Object.freeze({})
@@ -14,7 +16,7 @@ export class Drafts {
 
   constructor({ storage }) {
     this.#storage = storage
-    makeAutoObservable(this, { entries: false, get: false, has: false })
+    autoObservable(this, { entries: false, get: false, has: false })
   }
 
   async load() {

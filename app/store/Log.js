@@ -1,6 +1,5 @@
-import { makeAutoObservable } from 'mobx'
-
 import { playUndo, recordUndo } from '../db/undo.js'
+import { autoObservable } from './autoObservable.js'
 
 /**
  * The way in to the potter's records. `revision` moves after each commit, which is how screens know to read again.
@@ -16,7 +15,7 @@ export class Log {
     this.#db = db
     this.#clock = clock
     this.#newId = newId
-    makeAutoObservable(this, { read: false, canUndo: false })
+    autoObservable(this, { read: false, canUndo: false })
   }
 
   read(work) {

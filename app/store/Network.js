@@ -1,10 +1,10 @@
-import { makeAutoObservable } from 'mobx'
+import { autoObservable } from './autoObservable.js'
 
 export class Network {
   online = true
 
   constructor() {
-    makeAutoObservable(this)
+    autoObservable(this)
   }
 
   setOnline(online) {

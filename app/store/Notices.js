@@ -1,4 +1,9 @@
-import { makeAutoObservable, observableRef } from 'mobx'
+import { observableRef } from 'mobx'
+
+import { autoObservable } from './autoObservable.js'
+
+const BRIEF_MS = 5000
+const WITH_ACTIONS_MS = 10_000
 
 /** The one toast: `{ message, change?, offer? }`, where `change` can be undone and `offer` is `{ kind, label, pieceIds }`. */
 export class Notices {
@@ -7,11 +12,12 @@ export class Notices {
   #offers = {}
 
   constructor() {
-    makeAutoObservable(this, { current: observableRef }, { autoBind: true })
+    autoObservable(this, { current: observableRef }, { autoBind: true })
   }
 
   show(notice) {
-    this.current = { ...notice, id: ++this.#count }
+    const lasts = notice.change || notice.offer ? WITH_ACTIONS_MS : BRIEF_MS
+    this.current = { ...notice, id: ++this.#count, until: Date.now() + lasts }
   }
 
   /** `offers` maps each kind of offer to the function that carries it out. */

@@ -1,4 +1,6 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx'
+import { observableRef, runInAction } from 'mobx'
+
+import { autoObservable } from './autoObservable.js'
 
 const KEY = 'settings'
 
@@ -13,7 +15,7 @@ export class Preferences {
     this.#storage = storage
     this.#newId = newId
     this.#deviceDefaults = deviceDefaults
-    makeAutoObservable(this, { chosen: observableRef })
+    autoObservable(this, { chosen: observableRef })
   }
 
   get theme() {

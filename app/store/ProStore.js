@@ -1,7 +1,8 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx'
+import { observableRef, runInAction } from 'mobx'
 
 import { validate } from '../../pottery/problems.js'
 import { DAY_MS, isWithinAllowance, NOT_PRO, supportSchema } from '../../pottery/pro.js'
+import { autoObservable } from './autoObservable.js'
 
 const KEY = 'entitlement'
 const RETRY_MS = 5 * 60_000
@@ -18,7 +19,7 @@ export class ProStore {
 
   constructor(deps) {
     this.#deps = deps
-    makeAutoObservable(this, { entitlement: observableRef })
+    autoObservable(this, { entitlement: observableRef })
   }
 
   get isPro() {

@@ -1,7 +1,8 @@
-import { makeAutoObservable, observableRef } from 'mobx'
+import { observableRef } from 'mobx'
 
 import { FREE_QUESTIONS, MAX_REPORTED_ATTEMPTS, quotaMonth } from '../../pottery/advisor.js'
 import { acknowledge, failedAttemptIds, savedQuota } from '../db/questions.js'
+import { autoObservable } from './autoObservable.js'
 
 /** The device's copy of the count. It is only a display: the server decides. */
 export class QuotaStore {
@@ -12,7 +13,7 @@ export class QuotaStore {
 
   constructor(deps) {
     this.#deps = deps
-    makeAutoObservable(this, { saved: observableRef })
+    autoObservable(this, { saved: observableRef })
   }
 
   /** The server's time as far as we know it, so that a device clock that is simply wrong changes nothing. */

@@ -1,4 +1,6 @@
-import { makeAutoObservable, observableRef, runInAction } from 'mobx'
+import { observableRef, runInAction } from 'mobx'
+
+import { autoObservable } from './autoObservable.js'
 
 const PAGE = 60
 const REACH = 30
@@ -22,7 +24,7 @@ export class RowWindow {
   constructor(log, source) {
     this.#log = log
     this.#source = source
-    makeAutoObservable(this, { rows: observableRef, summary: observableRef, error: observableRef })
+    autoObservable(this, { rows: observableRef, summary: observableRef, error: observableRef })
   }
 
   /** Shows another filter or search from the top. */

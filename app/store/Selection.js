@@ -1,4 +1,6 @@
-import { makeAutoObservable, observableRef } from 'mobx'
+import { observableRef } from 'mobx'
+
+import { autoObservable } from './autoObservable.js'
 
 /** Ticked pieces. The set is replaced whole, so that ticking thousands at once is one change. */
 export class Selection {
@@ -7,7 +9,7 @@ export class Selection {
 
   constructor(ids = []) {
     this.chosen = new Set(ids)
-    makeAutoObservable(this, { chosen: observableRef, has: false }, { autoBind: true })
+    autoObservable(this, { chosen: observableRef, has: false }, { autoBind: true })
   }
 
   get ids() {

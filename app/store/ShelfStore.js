@@ -1,6 +1,5 @@
-import { makeAutoObservable } from 'mobx'
-
 import { pieceCards, shelfCounts, shelfIds } from '../db/shelf.js'
+import { autoObservable } from './autoObservable.js'
 import { Selection } from './Selection.js'
 
 /** What the Shelf is showing, and what is ticked on it. */
@@ -12,7 +11,7 @@ export class ShelfStore {
 
   constructor({ log }) {
     this.#log = log
-    makeAutoObservable(this, { selection: false }, { autoBind: true })
+    autoObservable(this, { selection: false }, { autoBind: true })
   }
 
   get source() {

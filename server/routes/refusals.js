@@ -36,7 +36,7 @@ function refusalFor(error, log) {
 
 export function sendRefusal(error, request, reply) {
   const { code, detail, statusCode: status, members } = refusalFor(error, request.log)
-  const { say } = catalogueFor(String(request.body?.language ?? 'en'))
+  const { say } = catalogueFor(typeof request.body?.language === 'string' ? request.body.language : 'en')
   return reply
     .code(status)
     .type('application/problem+json')

@@ -7,7 +7,7 @@ import { Tap } from './Tap.js'
 
 export function Chip({ title, isOn, icon, grow, ...props }) {
   const styles = useStyles()
-  const tone = isOn ? 'onAccent' : 'text'
+  const tone = isOn ? 'page' : 'text'
   return (
     <Tap {...props} style={[styles.chip, grow && styles.grow, isOn && styles.on]}>
       <Copy kind='label' tone={tone} style={styles.centred}>
@@ -83,7 +83,7 @@ const useStyles = themedStyles(colors => ({
     backgroundColor: colors.band,
   },
   grow: { flexGrow: 1 },
-  on: { backgroundColor: colors.accent, borderColor: colors.accent },
+  on: { backgroundColor: colors.muted, borderColor: colors.muted },
   centred: { textAlign: 'center' },
   tick: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: 4 },
 }))

@@ -1,10 +1,11 @@
 import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
 import { useIsFocused, useNavigation } from '@react-navigation/native'
-import { createContext, use, useState } from 'react'
+import { createContext, use, useEffect, useState } from 'react'
 import { Platform, View } from 'react-native'
 import { KeyboardAwareScrollView, KeyboardStickyView } from 'react-native-keyboard-controller'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import { useStudio } from '../../context/StudioContext.js'
 import { themedStyles } from '../../context/ThemeContext.js'
 import { useWords } from '../../context/WordsContext.js'
 import { COLUMN, TAB_BAR } from '../../style/tokens.js'
@@ -35,6 +36,7 @@ function FocusedToast() {
 export function Page({ title, exit, action, pinned, plus, footer, children }) {
   const styles = useStyles()
   const { t } = useWords()
+  const { notices } = useStudio()
   const navigation = useNavigation()
   const insets = useSafeAreaInsets()
   const [footerHeight, setFooterHeight] = useState(0)
@@ -42,6 +44,11 @@ export function Page({ title, exit, action, pinned, plus, footer, children }) {
   const isInTab = use(BottomTabBarHeightContext) !== undefined
   const top = !isInTab && Platform.OS === 'ios' ? 4 : insets.top
   const foot = insets.bottom + (isInTab ? TAB_BAR.height + 2 * TAB_BAR.gap : 8)
+
+  // An editor starts clean: the last toast was about something else.
+  useEffect(() => {
+    if (!isInTab) notices.dismiss()
+  }, [isInTab, notices])
 
   return (
     <View role='main' style={styles.page}>
@@ -66,6 +73,11 @@ export function Page({ title, exit, action, pinned, plus, footer, children }) {
       <ClearanceContext value={{ bottom: foot + footerHeight + FLOATING, footer: footerHeight }}>
         {children}
       </ClearanceContext>
+      {(isInTab || footerHeight > 0) && (
+        <View
+          style={[styles.ground, { height: footerHeight ? foot + footerHeight - 24 : foot - TAB_BAR.height / 2 }]}
+        />
+      )}
       <KeyboardStickyView offset={{ opened: foot - 8 }} style={[styles.dock, { bottom: foot }]}>
         <View style={styles.docked}>
           {plus && <PlusButton {...plus} />}
@@ -107,6 +119,8 @@ const useStyles = themedStyles(colors => ({
   title: { flex: 1 },
   pinned: { ...COLUMN, paddingHorizontal: 16, paddingBottom: 8 },
   content: { ...COLUMN, gap: 20, padding: 16 },
+  // Keeps scraps of the content from showing in the gaps around the footer and the tab bar.
+  ground: { position: 'absolute', left: 0, right: 0, bottom: 0, backgroundColor: colors.page },
   dock: { position: 'absolute', left: 0, right: 0, pointerEvents: 'box-none' },
   docked: { ...COLUMN, paddingHorizontal: 16, pointerEvents: 'box-none' },
 }))

@@ -1,9 +1,10 @@
 import { Pressable, StyleSheet } from 'react-native'
 
+import { isEcho } from '../../hooks/doubleTap.js'
 import { TOUCH } from '../../style/tokens.js'
 
 /** Anything that can be tapped: large enough for a thumb, and dimmed while pressed. */
-export function Tap({ role = 'button', label, selected, disabled, style, ...props }) {
+export function Tap({ role = 'button', label, selected, disabled, style, onPress, ...props }) {
   return (
     <Pressable
       role={role}
@@ -11,6 +12,7 @@ export function Tap({ role = 'button', label, selected, disabled, style, ...prop
       aria-pressed={selected}
       accessibilityState={{ selected }}
       disabled={disabled}
+      onPress={event => isEcho(event) || onPress(event)}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed, disabled && styles.disabled]}
       {...props}
     />

@@ -1,6 +1,5 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs'
 import { observer } from 'mobx-react-lite'
-import { use, useEffect } from 'react'
+import { useEffect, useState } from 'react'
 import { StyleSheet, View } from 'react-native'
 import { Snackbar } from 'react-native-paper'
 
@@ -14,14 +13,12 @@ import { Button, IconButton } from './Button.js'
 import { Copy } from './Copy.js'
 import { Row } from './Layout.js'
 
-const BRIEF_MS = 5000
-const WITH_ACTIONS_MS = 10_000
 const QUICK = { animation: { scale: 0.3 } }
 
-const Notice = observer(function Notice({ notice: { message, change, offer } }) {
+const Notice = observer(function Notice({ notice: { message, change, offer, until } }) {
   const { notices, log } = useStudio()
   const { t } = useWords()
-  const isInTab = use(BottomTabBarHeightContext) !== undefined
+  const [timeLeft] = useState(() => until - Date.now())
   const attempt = useAttempt()
   const inverse = PALETTES[useLook().colors.scheme === 'dark' ? 'light' : 'dark']
   useEffect(() => void announce(message), [message])
@@ -36,7 +33,7 @@ const Notice = observer(function Notice({ notice: { message, change, offer } }) 
       visible
       theme={QUICK}
       accessibilityLiveRegion='none'
-      duration={change || offer ? WITH_ACTIONS_MS : BRIEF_MS}
+      duration={timeLeft}
       onDismiss={notices.dismiss}
       wrapperStyle={styles.wrapper}
       contentStyle={styles.content}
@@ -46,9 +43,7 @@ const Notice = observer(function Notice({ notice: { message, change, offer } }) 
           {message}
         </Copy>
         <Row wrap gap={0} style={styles.actions}>
-          {offer && isInTab && (
-            <Button kind='plain' tone={inverse.accent} title={offer.label} onPress={notices.acceptOffer} />
-          )}
+          {offer && <Button kind='plain' tone={inverse.accent} title={offer.label} onPress={notices.acceptOffer} />}
           {log.canUndo(change) && <Button kind='plain' tone={inverse.accent} title={t('common.undo')} onPress={undo} />}
           <IconButton icon='close' tone={inverse.muted} label={t('common.dismiss')} onPress={notices.dismiss} />
         </Row>

@@ -27,6 +27,8 @@ export function ScheduleChart({ trace, unit, label }) {
   const { colors, type } = useLook()
   const { t, number, tempUnit } = useWords()
   const [width, setWidth] = useState(0)
+  // Past natural cooling, the time is only nominal.
+  const knownHours = (trace.find(step => step.natural)?.start ?? Infinity) / 60
   const { runs, points } = plot(trace, value => convertTemperature(value, unit, tempUnit))
 
   return (
@@ -55,7 +57,7 @@ export function ScheduleChart({ trace, unit, label }) {
             showHorizontalGridLines
             labelStrategy='skip'
             yDomain={{ min: 0, nice: true }}
-            formatXLabel={hours => t('time.hours', { hours: number(Number(hours), 1) })}
+            formatXLabel={hours => (hours > knownHours ? '' : t('time.hours', { hours: number(Number(hours), 1) }))}
             formatYLabel={value => `${number(value)}°`}
             theme={{
               background: colors.card,

@@ -6,7 +6,7 @@ import { nextStage } from '../../../pottery/stages.js'
 import { useStudio } from '../../context/StudioContext.js'
 import { themedStyles } from '../../context/ThemeContext.js'
 import { useWords } from '../../context/WordsContext.js'
-import { isEcho, oncePerTap } from '../../hooks/doubleTap.js'
+import { oncePerTap } from '../../hooks/doubleTap.js'
 import { dotted } from '../../locales/words.js'
 import { RADIUS } from '../../style/tokens.js'
 import { TickMark } from '../core/Choices.js'
@@ -40,7 +40,7 @@ export const PieceCard = observer(function PieceCard({ piece, selection, onOpen,
 
   const behaviour = isSelecting
     ? { role: 'checkbox', 'aria-checked': checked, onPress: toggle }
-    : { onPress: event => isEcho(event) || onOpen(piece), onLongPress: selection && startSelecting }
+    : { onPress: () => onOpen(piece), onLongPress: selection && startSelecting }
 
   return (
     <Card style={[styles.card, checked && styles.checked]}>

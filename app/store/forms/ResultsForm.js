@@ -1,8 +1,9 @@
-import { compareShallow, computed, makeAutoObservable } from 'mobx'
+import { compareShallow, computed } from 'mobx'
 
 import { readNumber } from '../../../pottery/numbers.js'
 import { defaultOutcome, planUnloading } from '../../../pottery/outcomes.js'
 import { convertTemperature, readMeasure } from '../../../pottery/units.js'
+import { autoObservable } from '../autoObservable.js'
 
 export const resultsDraftKey = firingId => `results:${firingId}`
 
@@ -19,7 +20,7 @@ export class ResultsForm {
     this.#drafts = drafts
     this.#key = resultsDraftKey(firing.id)
     this.#today = today
-    makeAutoObservable(this, { firing: false, planOf: false }, { autoBind: true })
+    autoObservable(this, { firing: false, planOf: false }, { autoBind: true })
   }
 
   get fields() {

@@ -1,0 +1,31 @@
+import { test as base, expect } from '@playwright/test'
+
+import { scratchFolder, spawnServer } from '../test/support/server.js'
+import { Potter } from './Potter.js'
+
+export { expect }
+
+/** `potter` has the app open on a fresh install, against the real backend. A console error fails the test. */
+export const test = base.extend({
+  server: [
+    async ({}, provide) => {
+      const server = await spawnServer({ DATA_DIR: scratchFolder(), TEST_PURCHASES: '1' }, { command: 'serve' })
+      await provide(server)
+      await server.stop()
+    },
+    { scope: 'worker' },
+  ],
+
+  /** For tests that make requests fail, which Chromium itself reports on the console. */
+  expectsFailedRequests: [false, { option: true }],
+
+  async potter({ page, server, expectsFailedRequests }, provide) {
+    const errors = []
+    page.on('pageerror', error => errors.push(error.message))
+    page.on('console', message => message.type() === 'error' && errors.push(message.text()))
+    await page.goto(server.url)
+    await page.getByRole('navigation').waitFor()
+    await provide(new Potter(page))
+    expect(errors.filter(error => !(expectsFailedRequests && error.startsWith('Failed to load resource')))).toEqual([])
+  },
+})

@@ -1,0 +1,114 @@
+import { sampleLog } from '../bench/sampleLog.js'
+import { localDate } from '../pottery/calendar.js'
+import { readCatalogue } from '../test/support/catalogues.js'
+
+/** Visits every screen and sheet in a language, empty and then full, and awaits `look(name)` at each. */
+export async function tour(potter, language, look) {
+  const catalogue = readCatalogue('app/locales', language)
+  const t = key => catalogue.get(key)
+  const starting = text => new RegExp(`^${text.replace(/[.*+?()[\]]/g, '\\$&')}`)
+  const tap = key =>
+    potter
+      .button(starting(t(key)))
+      .first()
+      .click()
+  const tab = name => potter.tab(t(`tab.${name}`))
+  const dialog = potter.page.getByRole('dialog')
+
+  async function stop(name) {
+    await potter.pause()
+    await look(name)
+  }
+  async function sheet(name, open) {
+    await open()
+    await stop(name)
+    await dialog.getByRole('button', { name: t('common.close'), exact: true }).click()
+  }
+  async function discard() {
+    await potter.tap(t('common.cancel'))
+    await stop('discard')
+    await potter.tap(t('editor.discard'))
+  }
+
+  for (const name of ['shelf', 'glazes', 'firings', 'advisor', 'settings']) {
+    await tab(name)
+    await stop(`${name}-empty`)
+  }
+  await sheet('language', () => tap('settings.language'))
+  await sheet('erase', () => tap('erase.button'))
+  await potter.pickBackup(sampleLog({ pieces: 100, today: localDate(new Date()) }), t('backup.restore'))
+  await stop('restore')
+  await potter.tap(t('backup.restoreConfirm'))
+  await tap('common.dismiss')
+
+  await tab('shelf')
+  await stop('shelf')
+  await potter.tap(t('common.select'))
+  await potter.tap(t('common.selectAll'))
+  await stop('selecting')
+  await potter.tap(t('common.done'))
+  await potter.button(new RegExp(`^${t('stage.bisque')} \\d`)).click()
+  await stop('bisque')
+  await potter
+    .button(/^\w+ \w+ \d+/)
+    .first()
+    .click()
+  await potter.tap(t('piece.advanceTo').replace('{{stage}}', t('stage.glazed')))
+  await stop('piece')
+  await tap('common.dismiss')
+  await sheet('stage', () => tap('piece.setStage'))
+  await sheet('link', () => tap('piece.linkGlaze'))
+  await potter.tap(t('common.edit'))
+  await potter.field(t('piece.heightMm')).fill('x')
+  await potter.tap(t('common.save'))
+  await stop('piece-editor')
+  await sheet('form', () => tap('piece.form'))
+  await discard()
+
+  await tab('glazes')
+  await stop('glazes')
+  await potter.card('Celadon').click()
+  await stop('recipe')
+  await potter.tap(t('common.edit'))
+  await stop('recipe-editor')
+  await sheet('cone', () => tap('cone.target'))
+  await potter.tap(t('common.cancel'))
+  await tap('recipe.askAdvisor')
+  await potter.tap(t('advisor.send'))
+  await potter.page.getByRole('note').waitFor()
+  await stop('answer')
+
+  await tab('firings')
+  await stop('firings')
+  await tap('results.unload')
+  await stop('unloading')
+  await sheet('marks', () => tap('results.remarks'))
+  await tap('results.kilnDetails')
+  await potter.field(starting(t('results.durationField'))).fill('11:30')
+  await stop('kiln-details')
+  await tap('results.save')
+  await stop('unloaded')
+  await tap('common.dismiss')
+  await potter
+    .button(/^(Studio kiln|Top loader|Test kiln)/)
+    .first()
+    .click()
+  await stop('firing')
+  await sheet('later-note', () => tap('later.add'))
+  await tap('firing.again')
+  await stop('firing-editor')
+  await tap('load.selectAll.glaze')
+  await sheet('load', () => tap('load.chooseFromAll'))
+  await potter.tap(t('common.save'))
+  await stop('offer')
+  await tap('offer.later')
+
+  await tab('settings')
+  await tap('pro.get')
+  await stop('paywall')
+  await sheet('privacy', () => tap('legal.privacy'))
+  await tap('pro.plan.annual')
+  await stop('pro')
+  await tap('support.title')
+  await stop('support')
+}

@@ -1,0 +1,13 @@
+import { defineConfig } from '@playwright/test'
+
+import { LAUNCH, PHONE } from './e2e/browser.js'
+
+export default defineConfig({
+  testDir: 'e2e',
+  fullyParallel: true,
+  forbidOnly: Boolean(process.env.CI),
+  reporter: 'list',
+  timeout: 120_000,
+  expect: { timeout: 15_000 },
+  use: { ...PHONE, launchOptions: LAUNCH, actionTimeout: 15_000, screenshot: 'only-on-failure' },
+})

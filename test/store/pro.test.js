@@ -1,0 +1,96 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { SUPPORT_DRAFT } from '../../app/store/ProStore.js'
+import { DAY_MS } from '../../pottery/pro.js'
+import { flakyBackend } from '../support/flakyNetwork.js'
+import { QUESTION, startServer } from '../support/server.js'
+import { newDevice, openStudio, pieceFields } from '../support/studio.js'
+
+async function start(t) {
+  const server = await startServer(t, { env: { TEST_PURCHASES: '1' } })
+  const network = flakyBackend(server.url)
+  const device = newDevice({ backend: network.backend, time: { now: () => server.time.now } })
+  return { server, network, device, studio: await openStudio(device) }
+}
+
+test('only a purchase that succeeds gives Pro, and a pending one does once it clears', async t => {
+  const {
+    studio: { pro, purchases },
+  } = await start(t)
+  purchases.setOutcome('fail')
+  await assert.rejects(pro.purchase('monthly'))
+  for (const [outcome, status] of [
+    ['cancel', 'cancelled'],
+    ['pending', 'pending'],
+  ]) {
+    purchases.setOutcome(outcome)
+    assert.deepEqual([(await pro.purchase('annual')).status, pro.isPro], [status, false])
+  }
+  await pro.collectReceipts()
+  assert.deepEqual([pro.isPro, pro.entitlement.plan], [true, 'annual'])
+})
+
+test('when checks fail, Pro lasts exactly 7 days past expiry', async t => {
+  const { studio, server, device } = await start(t)
+  const { expiresAt } = await studio.pro.purchase('monthly')
+  await server.app.close()
+  server.time.now = Date.parse(expiresAt) + 7 * DAY_MS
+  const restarted = await openStudio(device)
+  await restarted.resume()
+  assert.equal(restarted.pro.isPro, true)
+  server.time.now += 1
+  await restarted.wake()
+  assert.equal(restarted.pro.isPro, false)
+})
+
+test('the entitlement is checked at launch, then every 24 hours', async t => {
+  const { studio, server, network } = await start(t)
+  const checks = []
+  for (const wait of [0, DAY_MS - 1, 1]) {
+    server.time.now += wait
+    await studio.resume()
+    checks.push(network.requests.length)
+  }
+  assert.deepEqual(checks, [1, 1, 2])
+})
+
+test('a support message that is not sent keeps its draft', async t => {
+  const {
+    studio: { pro, drafts },
+  } = await start(t)
+  const message = { email: 'potter@example.com', message: 'Help' }
+  drafts.change(SUPPORT_DRAFT, message)
+  await assert.rejects(pro.askSupport(message), { code: 'pro-only' })
+  assert.deepEqual(drafts.get(SUPPORT_DRAFT), message)
+  await pro.purchase('monthly')
+  await pro.askSupport(message)
+  assert.equal(drafts.get(SUPPORT_DRAFT).message, undefined)
+})
+
+test('Delete all data wipes the device, waits offline, and a subscriber gets Pro back', async t => {
+  const { studio, server, device } = await start(t)
+  const { installId } = studio.preferences
+  await studio.pieces.create(pieceFields({ name: 'Secret teapot' }))
+  await studio.advisor.send({ ...QUESTION, details: {} })
+  await studio.pro.purchase('monthly')
+  await studio.preferences.choose({ theme: 'dark' })
+  studio.advisor.compose('glaze', { recipe: 'Secret' })
+  await studio.drafts.flush()
+
+  await studio.setOnline(false)
+  await studio.eraser.eraseAll()
+  assert.deepEqual([...device.storage.items.keys()].sort(), ['deletionRequests', 'settings', 'testStoreAccount'])
+  assert.deepEqual([studio.preferences.theme, studio.pro.isPro, device.files.cleared], ['system', false, true])
+  assert.ok(!device.connection.db.serialize().includes('Secret teapot'))
+  assert.equal((await server.app.db('attempts').where({ installId })).length, 1)
+
+  const restarted = await openStudio(device)
+  await restarted.resume()
+  assert.equal(restarted.pro.isPro, true)
+  assert.notEqual(restarted.preferences.installId, installId)
+  assert.deepEqual(
+    [await server.app.db('attempts').where({ installId }), device.storage.items.has('deletionRequests')],
+    [[], false],
+  )
+})

@@ -1,0 +1,179 @@
+import assert from 'node:assert/strict'
+import { test } from 'node:test'
+
+import { NewerDatabase } from '../../app/db/Database.js'
+import { PieceForm } from '../../app/store/forms/PieceForm.js'
+import { RowWindow } from '../../app/store/RowWindow.js'
+import { countsOf, dump, newDevice, openStudio, pieceFields, recipeFields, rowsOf } from '../support/studio.js'
+
+const namesOn = async studio => (await rowsOf(studio, studio.shelf.source)).map(row => row.name)
+
+test('a set is numbered, and survives a restart', async () => {
+  const device = newDevice()
+  await (await openStudio(device)).pieces.create(pieceFields({ count: 3 }))
+  assert.deepEqual(await namesOn(await openStudio(device)), ['Mug 1', 'Mug 2', 'Mug 3'])
+})
+
+test('each broken rule is reported at its field', async () => {
+  const { pieces } = await openStudio()
+  await assert.rejects(
+    pieces.create(pieceFields({ name: ' ', heightMm: 0, widthMm: 3001, depthMm: NaN, count: 101 })),
+    {
+      problems: {
+        name: { code: 'required' },
+        heightMm: { code: 'above', limit: 0 },
+        widthMm: { code: 'atMost', limit: 3000 },
+        depthMm: { code: 'notNumber' },
+        count: { code: 'atMost', limit: 100 },
+      },
+    },
+  )
+  await assert.rejects(pieces.create(pieceFields({ name: 'x'.repeat(80), count: 12 })), {
+    problems: { name: { code: 'tooLong', limit: 77 } },
+  })
+})
+
+test('field case 2: 4.25 in survives being opened and saved', async () => {
+  const { pieces } = await openStudio()
+  const form = new PieceForm(await pieces.forEditing())
+  form.change({ name: 'Vase', heightMm: { amount: '4.25', unit: 'in' } })
+  const [id] = await pieces.create(form.values)
+  for (let round = 0; round < 10; round++) await pieces.update(id, new PieceForm(await pieces.forEditing(id)).values)
+  assert.equal((await pieces.find(id)).heightMm, 107.95)
+})
+
+test('field case 12: two advances from the same card move one stage', async () => {
+  const { pieces } = await openStudio()
+  const ids = await pieces.create(pieceFields())
+  await Promise.all([pieces.advance(ids, 'greenware'), pieces.advance(ids, 'greenware')])
+  assert.deepEqual(
+    (await pieces.find(ids[0])).history.map(entry => entry.stage),
+    ['greenware', 'bisque'],
+  )
+})
+
+test('mixed stages each move one step, and one undo leaves no trace', async () => {
+  const studio = await openStudio()
+  const ids = []
+  for (const stage of ['greenware', 'glazed', 'finished'])
+    ids.push(...(await studio.pieces.create(pieceFields({ stage, name: `O'Neill's "${stage}"; --` }))))
+  const before = await dump(studio)
+  const { result, change } = await studio.pieces.advance(ids)
+  assert.deepEqual(result.map(move => move.to).sort(), ['bisque', 'finished'])
+  assert.equal(await studio.log.undo(change), true)
+  assert.deepEqual(await dump(studio), before)
+})
+
+test('an undo never runs over a newer change', async () => {
+  const { pieces, log } = await openStudio()
+  const ids = await pieces.create(pieceFields())
+  const { change } = await pieces.advance(ids)
+  const [, undone] = await Promise.all([pieces.advance(ids), log.undo(change)])
+  assert.equal(undone, false)
+  assert.equal((await pieces.find(ids[0])).stage, 'glazed')
+})
+
+test('a corrected date reorders the waiting list and leaves the stage', async () => {
+  const studio = await openStudio()
+  const ids = await studio.pieces.create(pieceFields({ count: 2 }))
+  await studio.pieces.advance(ids)
+  await studio.pieces.redate(ids[1], 1, '2020-01-01')
+  studio.shelf.setFilter('bisque')
+  assert.deepEqual(await namesOn(studio), ['Mug 2', 'Mug 1'])
+})
+
+test('field case 13: a duplicate outlives its original', async () => {
+  const { recipes } = await openStudio()
+  const lines = [
+    { material: 'Silica', percent: 60.25 },
+    { material: 'Whiting', percent: 39.75 },
+  ]
+  const id = await recipes.save(null, recipeFields({ name: 'x'.repeat(80), lines }))
+  const copyId = await recipes.duplicate(id, name => `${name} (copy)`)
+  await recipes.remove(id)
+  const copy = await recipes.find(copyId)
+  assert.deepEqual(copy.lines, lines)
+  assert.match(copy.name, /^x{72}… \(copy\)$/)
+})
+
+test('field case 14: layers keep their order and coats', async () => {
+  const { pieces, recipes } = await openStudio()
+  const ids = await pieces.create(pieceFields())
+  const [a, b] = [
+    await recipes.save(null, recipeFields({ name: 'A' })),
+    await recipes.save(null, recipeFields({ name: 'B' })),
+  ]
+  for (const [recipe, coats] of [
+    [a, 2],
+    [b, 1],
+    [a, null],
+  ])
+    await pieces.linkGlaze(ids, recipe, coats)
+  assert.deepEqual(
+    (await pieces.find(ids[0])).layers.map(layer => [layer.name, layer.coats]),
+    [
+      ['A', 2],
+      ['B', 1],
+      ['A', null],
+    ],
+  )
+  assert.equal((await recipes.find(a)).pieceCount, 1)
+})
+
+test('field case 15: search folds case and accents, and takes % literally', async () => {
+  const studio = await openStudio()
+  for (const name of ['TENMOKU', 'Crème', '100% ash', '100 ash', 'Żółty'])
+    await studio.recipes.save(null, recipeFields({ name }))
+  const found = async search => (await rowsOf(studio, studio.recipes.matching(search))).map(row => row.name)
+  assert.deepEqual(await Promise.all(['tenmoku', 'creme', '100%', 'zolty', '_'].map(found)), [
+    ['TENMOKU'],
+    ['Crème'],
+    ['100% ash'],
+    ['Żółty'],
+    [],
+  ])
+})
+
+test('the Shelf is searched by name, clay and glaze, and the chips follow', async () => {
+  const studio = await openStudio()
+  const mugs = await studio.pieces.create(pieceFields({ clayBody: 'Grès' }))
+  await studio.pieces.create(pieceFields({ name: 'Bowl', clayBody: 'Grès' }))
+  await studio.pieces.linkGlaze(mugs, await studio.recipes.save(null, recipeFields({ name: 'Celadon' })))
+  studio.shelf.setSearch('gres CELADON')
+  assert.deepEqual(await namesOn(studio), ['Mug'])
+  assert.equal((await countsOf(studio)).greenware, 1)
+})
+
+test('a custom form can be deleted only when unused', async () => {
+  const { pieces } = await openStudio()
+  const formId = await pieces.addForm('Teapot')
+  const [id] = await pieces.create(pieceFields({ formId }))
+  await assert.rejects(pieces.removeForm(formId), /FOREIGN KEY/)
+  await pieces.remove(id)
+  await pieces.removeForm(formId)
+  assert.equal((await pieces.forms()).length, 7)
+})
+
+test('a long list is read a window at a time, and refreshes where it is scrolled to', async () => {
+  const studio = await openStudio()
+  const ids = await studio.pieces.create(pieceFields({ count: 100 }))
+  const window = new RowWindow(studio.log, studio.shelf.source)
+  await window.refresh()
+  assert.deepEqual([window.rows.length, window.rows.filter(row => row.name).length], [60, 30])
+
+  await window.scrolledTo(55)
+  await window.scrolledTo(95)
+  await studio.pieces.advance(ids)
+  await window.refresh()
+  assert.equal(window.rows[95].stage, 'bisque')
+  await window.scrolledTo(0)
+  assert.equal(window.rows[0].stage, 'bisque')
+})
+
+test('a database from a newer release is refused and left alone', async () => {
+  const device = newDevice()
+  await (await openStudio(device)).pieces.create(pieceFields())
+  device.connection.db.pragma('user_version = 99')
+  await assert.rejects(openStudio(device), NewerDatabase)
+  assert.equal(device.connection.db.prepare('SELECT count(*) FROM Piece').pluck().get(), 1)
+})

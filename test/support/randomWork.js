@@ -1,0 +1,74 @@
+import fc from 'fast-check'
+
+import { DEFECTS, OUTCOMES, VERDICTS } from '../../pottery/outcomes.js'
+import { FIRING_TYPES, STAGES } from '../../pottery/stages.js'
+import { firingFields, pieceFields, recipeFields, unload } from './studio.js'
+
+const idsIn = (studio, table) => studio.log.read(sql => sql.column(`SELECT id FROM ${table} ORDER BY rowid`))
+
+/** Each is one thing that a potter can do, and at most one transaction. */
+const JOBS = {
+  create: (studio, { stage, text, n }) =>
+    studio.pieces.create(
+      pieceFields({ stage, name: `P${text}`, notes: text, count: 1 + (n % 3), heightMm: (1 + (n % 9999)) / 100 }),
+    ),
+  advance: (studio, { some }) => studio.pieces.advance(some),
+  setStage: (studio, { some, stage }) => studio.pieces.setStage(some, stage),
+  redate: (studio, { pieceId, n, date }) => pieceId && studio.pieces.redate(pieceId, n % 3, date),
+  takeBack: (studio, { pieceId, n }) => pieceId && studio.pieces.takeBackMove(pieceId, n % 4),
+  setBroken: (studio, { some, flag }) => studio.pieces.setBroken(some.slice(0, 2), flag),
+  deletePiece: (studio, { pieceId }) => pieceId && studio.pieces.remove(pieceId),
+  addForm: (studio, { text }) => studio.pieces.addForm(`F${text}`),
+  addRecipe: (studio, { text, n }) =>
+    studio.recipes.save(
+      null,
+      recipeFields({ name: `R${text}`, lines: [{ material: `M${text}`, percent: (n % 10_001) / 100 }] }),
+    ),
+  link: (studio, { some, recipeId, n }) => recipeId && studio.pieces.linkGlaze(some, recipeId, n % 4 || null),
+  deleteRecipe: (studio, { recipeId }) => recipeId && studio.recipes.remove(recipeId),
+  fire: (studio, { some, type, date }) => studio.firings.save(null, firingFields({ pieceIds: some, type, date })),
+  editFiring: (studio, { firingId, some, type, date }) =>
+    firingId && studio.firings.save(firingId, firingFields({ pieceIds: some, type, date })),
+  answerOffer: (studio, { firingId, all, some, flag }) =>
+    firingId && studio.firings.answerOffer(firingId, Object.fromEntries(all.map(id => [id, some.includes(id)])), flag),
+  unload: (studio, { firingId, some, verdict, outcome, defects, text }) =>
+    firingId &&
+    unload(studio, firingId, {
+      verdict,
+      resultNotes: text,
+      marks: Object.fromEntries(some.map(id => [id, { outcome, defects, note: text }])),
+    }),
+  laterNote: (studio, { firingId, date, text }) =>
+    firingId && studio.results.addLaterNote(firingId, { date, text: `N${text}` }),
+  deleteFiring: (studio, { firingId }) => firingId && studio.firings.remove(firingId),
+}
+
+const COMMON = ['create', 'create', 'fire', 'fire', 'unload', 'unload', 'unload', 'answerOffer', 'link']
+
+export const job = fc.record({
+  name: fc.constantFrom(...Object.keys(JOBS), ...COMMON),
+  n: fc.nat(),
+  mask: fc.nat(255),
+  flag: fc.boolean(),
+  text: fc.oneof(
+    fc.string({ unit: 'grapheme', maxLength: 4 }),
+    fc.constantFrom("'); --", '"\\', '\ufffd', 'a\nb', '[1]', '007'),
+  ),
+  stage: fc.constantFrom(...STAGES),
+  type: fc.constantFrom(...FIRING_TYPES),
+  date: fc.constantFrom('2020-02-29', '2027-01-04', '2031-12-31'),
+  verdict: fc.constantFrom(null, ...VERDICTS),
+  outcome: fc.constantFrom(...OUTCOMES),
+  defects: fc.subarray(DEFECTS, { maxLength: 2 }),
+})
+
+/** Picks the records that a job acts on, and returns the function that does it. */
+export async function prepare(studio, drawn) {
+  const [all, firings, recipes] = await Promise.all(
+    ['Piece', 'Firing', 'GlazeRecipe'].map(table => idsIn(studio, table)),
+  )
+  const one = ids => ids[drawn.n % ids.length]
+  const some = all.filter((_, index) => (~drawn.mask >> (index % 8)) & 1)
+  return async () =>
+    JOBS[drawn.name](studio, { ...drawn, all, some, pieceId: one(all), firingId: one(firings), recipeId: one(recipes) })
+}

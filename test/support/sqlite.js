@@ -1,0 +1,23 @@
+import Sqlite from 'better-sqlite3'
+
+/** The part of expo-sqlite's async API that the app uses, on a real SQLite. `failWhen(sql)` makes statements fail. */
+export function openConnection(file = ':memory:') {
+  const db = new Sqlite(file)
+  db.pragma('foreign_keys = OFF')
+
+  const checked = source => {
+    if (connection.failWhen?.(source)) throw new Error('database or disk is full')
+    return source
+  }
+  // expo-sqlite binds a whole number as an integer; better-sqlite3 would bind a float.
+  const bound = values => values.map(value => (Number.isInteger(value) ? BigInt(value) : value))
+
+  const connection = {
+    db,
+    failWhen: null,
+    execAsync: async script => void db.exec(checked(script)),
+    getAllAsync: async (source, values) => db.prepare(checked(source)).all(bound(values)),
+    runAsync: async (source, values) => db.prepare(checked(source)).run(bound(values)),
+  }
+  return connection
+}

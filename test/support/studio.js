@@ -1,0 +1,111 @@
+import { randomUUID } from 'node:crypto'
+
+import { dumpTables } from '../../app/db/backup.js'
+import { LocalPurchases } from '../../app/device/LocalPurchases.js'
+import { Studio } from '../../app/store/Studio.js'
+import { BUILT_IN_FORMS } from '../../pottery/pieces.js'
+import { usualSegment } from '../../pottery/schedules.js'
+import { openConnection } from './sqlite.js'
+
+export function memoryStorage() {
+  const items = new Map()
+  return {
+    items,
+    getItem: async key => items.get(key) ?? null,
+    setItem: async (key, value) => void items.set(key, value),
+    removeItem: async key => void items.delete(key),
+    getAllKeys: async () => [...items.keys()],
+    multiGet: async keys => keys.map(key => [key, items.get(key)]),
+  }
+}
+
+/** Exports land in `text`, and that is also the file that the picker gives. */
+function memoryFiles() {
+  const files = {
+    text: null,
+    share: async (_, text) => void (files.text = text),
+    pick: async () => ({ size: Buffer.byteLength(files.text), text: async () => files.text }),
+    clearExports: () => void (files.cleared = true),
+  }
+  return files
+}
+
+/** What a phone gives the app. Opening a studio on the same device again is a restart. */
+export function newDevice(overrides = {}) {
+  const storage = memoryStorage()
+  return {
+    connection: openConnection(),
+    storage,
+    files: memoryFiles(),
+    purchases: new LocalPurchases(storage),
+    newId: randomUUID,
+    deviceDefaults: { language: 'en', lengthUnit: 'mm', tempUnit: 'C' },
+    ...overrides,
+  }
+}
+
+export function openStudio(device = newDevice()) {
+  device.connection = openConnection(device.connection.db.serialize())
+  return Studio.open(device)
+}
+
+export const pieceFields = fields => ({
+  name: 'Mug',
+  count: 1,
+  formId: BUILT_IN_FORMS[0].id,
+  clayBody: '',
+  heightMm: null,
+  widthMm: null,
+  depthMm: null,
+  stage: 'greenware',
+  notes: '',
+  ...fields,
+})
+
+export const recipeFields = fields => ({
+  name: 'Clear',
+  cone: '6',
+  finish: 'glossy',
+  notes: '',
+  lines: [{ material: 'Silica', percent: 100 }],
+  ...fields,
+})
+
+export const firingFields = fields => ({
+  date: '2027-01-04',
+  kiln: 'Skutt',
+  type: 'bisque',
+  cone: '04',
+  tempUnit: 'C',
+  resultNotes: '',
+  segments: [usualSegment('ramp', '04', 'C')],
+  pieceIds: [],
+  ...fields,
+})
+
+/** Saves a firing and answers its offer with the usual ticks, changed by `ticks`. */
+export async function fire(studio, fields, { moveNow = false, ticks = {} } = {}) {
+  const id = await studio.firings.save(null, firingFields(fields))
+  const usual = studio.firings.takeOffer(id)?.plans.map(plan => [plan.piece.id, plan.ticked]) ?? []
+  await studio.firings.answerOffer(id, { ...Object.fromEntries(usual), ...ticks }, moveNow)
+  return id
+}
+
+/** Fills in the unloading screen and saves it. `marks` maps pieces to what is set for them. */
+export async function unload(studio, id, { marks = {}, ...fields } = {}) {
+  const firing = await studio.firings.find(id)
+  const form = studio.results.formFor(firing)
+  form.change(fields)
+  for (const [pieceId, mark] of Object.entries(marks)) form.mark([pieceId], () => mark)
+  return studio.results.save(firing, form.values)
+}
+
+export const dump = studio => studio.log.read(dumpTables)
+
+export const countsOf = async studio => (await studio.log.read(studio.shelf.source.summary)).counts
+
+export async function rowsOf(studio, source) {
+  const ids = await studio.log.read(sql => source.ids(sql, 10_000))
+  const rows = new Map((await studio.log.read(sql => source.rows(sql, ids))).map(row => [row.id, row]))
+  return ids.map(id => rows.get(id))
+}
