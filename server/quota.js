@@ -3,77 +3,73 @@ import { FREE_QUESTIONS, quotaMonth } from '../pottery/advisor.js'
 /** Bounds a client that reports answers as lost when they were not. */
 const MAX_GIVE_BACKS = 8
 
-// An attempt is `counted`, `returned` (counted, then given back) or `spent` (never counted, and never to be).
+// SQLite takes at most 500 rows in one of knex's inserts.
+const ROWS_PER_INSERT = 400
 
-async function countsByMonth(trx, installId) {
-  const rows = await trx('attempts')
-    .where({ installId })
-    .whereIn('state', ['counted', 'returned'])
-    .select('attemptId', 'state', 'monthKey')
+/**
+ * Applies one request to an install's attempts, a map from id to row, marking the rows that have to be written.
+ * An attempt is `counted`, `returned` (counted, then given back) or `spent` (never counted, and never to be).
+ */
+function settle(attempts, { installId, attemptId, failedAttemptIds, isPro, now, month: { monthKey, resetsAt } }) {
+  const count = (state, month) =>
+    [...attempts.values()].filter(row => row.state === state && row.monthKey === month).length
+  const put = (id, state, month = monthKey) =>
+    attempts.set(id, { installId, attemptId: id, monthKey: month, state, isChanged: true })
+
+  for (const id of failedAttemptIds) {
+    const known = attempts.get(id)
+    // A report can overtake its request, so an id that is not known yet is spent too.
+    if (!known) put(id, 'spent')
+    else if (known.state === 'counted' && count('returned', known.monthKey) < MAX_GIVE_BACKS)
+      put(id, 'returned', known.monthKey)
+  }
+
+  let refusal = null
+  if (attempts.has(attemptId)) refusal = 'duplicate-attempt'
+  else if (attemptId && !isPro && count('counted', monthKey) >= FREE_QUESTIONS) refusal = 'quota-exceeded'
+  else if (attemptId) put(attemptId, isPro ? 'spent' : 'counted')
+
+  const limit = isPro ? null : FREE_QUESTIONS
   return {
-    rows,
-    count: (state, monthKey) => rows.filter(row => row.state === state && row.monthKey === monthKey).length,
+    refusal,
+    quota: { monthKey, used: count('counted', monthKey), limit, resetsAt, now: new Date(now).toISOString() },
   }
 }
 
-async function giveBack(trx, installId, failedAttemptIds, { rows, count }, monthKey) {
-  const returned = []
-  for (const row of rows) {
-    const isDue = row.state === 'counted' && failedAttemptIds.includes(row.attemptId)
-    if (isDue && count('returned', row.monthKey) < MAX_GIVE_BACKS) {
-      row.state = 'returned'
-      returned.push(row.attemptId)
-    }
-  }
-  if (returned.length)
-    await trx('attempts').where({ installId }).whereIn('attemptId', returned).update({ state: 'returned' })
-  // A report can overtake its request, so ids that are not known yet are spent too.
-  await trx('attempts')
-    .insert([...new Set(failedAttemptIds)].map(attemptId => ({ installId, attemptId, monthKey, state: 'spent' })))
-    .onConflict()
-    .ignore()
+async function lockAndRead(trx, requests) {
+  const months = new Map(requests.map(({ installId, month }) => [installId, month.monthKey]))
+  const installIds = [...months.keys()].sort()
+  // The upsert locks each install's row on both databases. Always locking in one order rules out a deadlock.
+  await trx('installs')
+    .insert(installIds.map(installId => ({ installId, monthKey: months.get(installId) })))
+    .onConflict('installId')
+    .merge()
+
+  const named = requests.flatMap(({ attemptId, failedAttemptIds }) =>
+    attemptId ? [attemptId, ...failedAttemptIds] : failedAttemptIds,
+  )
+  const theirs = () => trx('attempts').whereIn('installId', installIds)
+  const rows = await theirs().whereIn('state', ['counted', 'returned']).unionAll(theirs().whereIn('attemptId', named))
+
+  const accounts = new Map(installIds.map(installId => [installId, new Map()]))
+  for (const row of rows) accounts.get(row.installId).set(row.attemptId, row)
+  return accounts
 }
 
 /**
- * Settles an install's account in one transaction: gives back its failed attempts, then counts `attemptId`, if there
- * is one. Returns the quota, and a `refusal` code when the attempt was not accepted. Give-backs stand either way.
+ * Settles requests in order, in one transaction: each gives back its failed attempts, then counts its `attemptId`, if
+ * it has one. Each gets its quota, and a `refusal` code if the attempt was not accepted. Give-backs stand either way.
  */
-export function settleQuota(db, { installId, attemptId, failedAttemptIds, utcOffsetMinutes, isPro, now }) {
-  const { monthKey, resetsAt } = quotaMonth(now, utcOffsetMinutes)
+export function settleQuotas(db, batch) {
+  const requests = batch.map(request => ({ ...request, month: quotaMonth(request.now, request.utcOffsetMinutes) }))
   return db.transaction(async trx => {
-    // The upsert locks the install's row on both databases, so its requests run one after another.
-    await trx('installs').insert({ installId, monthKey }).onConflict('installId').merge()
-    const counts = await countsByMonth(trx, installId)
-    if (failedAttemptIds.length) await giveBack(trx, installId, failedAttemptIds, counts, monthKey)
-
-    let used = counts.count('counted', monthKey)
-    let refusal = null
-    if (attemptId) {
-      if (await trx('attempts').where({ installId, attemptId }).first('state')) refusal = 'duplicate-attempt'
-      else if (!isPro && used >= FREE_QUESTIONS) refusal = 'quota-exceeded'
-      else {
-        await trx('attempts').insert({ installId, attemptId, monthKey, state: isPro ? 'spent' : 'counted' })
-        if (!isPro) used += 1
-      }
+    const accounts = await lockAndRead(trx, requests)
+    const results = requests.map(request => settle(accounts.get(request.installId), request))
+    const changed = [...accounts.values()].flatMap(attempts => [...attempts.values()].filter(row => row.isChanged))
+    while (changed.length) {
+      const rows = changed.splice(0, ROWS_PER_INSERT).map(({ isChanged, ...row }) => row)
+      await trx('attempts').insert(rows).onConflict(['installId', 'attemptId']).merge(['state'])
     }
-    const limit = isPro ? null : FREE_QUESTIONS
-    return { refusal, quota: { monthKey, used, limit, resetsAt, now: new Date(now).toISOString() } }
+    return results
   })
-}
-
-const WESTMOST_OFFSET = -720
-const PRUNE_BATCH = 500
-
-/** Removes what is older than last month everywhere on Earth, in batches so that questions get in between. */
-export async function pruneQuota(db, now, signal) {
-  const { lastMonthKey } = quotaMonth(now, WESTMOST_OFFSET)
-  for (const table of ['attempts', 'installs']) {
-    const old = () => db(table).where('monthKey', '<', lastMonthKey)
-    while (!signal?.aborted) {
-      const installIds = await old().limit(PRUNE_BATCH).pluck('installId')
-      if (!installIds.length) break
-      await old().whereIn('installId', installIds).delete()
-      await new Promise(setImmediate)
-    }
-  }
 }

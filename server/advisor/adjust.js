@@ -3,7 +3,7 @@ import { solve } from 'yalps'
 import { round, sum } from '../../pottery/numbers.js'
 import { analyse, molesOf } from './chemistry.js'
 import { breaches } from './limits.js'
-import { findMaterial } from './materials.js'
+import { findMaterial, localName } from './materials.js'
 
 const PANTRY = [
   'Silica',
@@ -22,6 +22,8 @@ const MARGIN = 0.04
 const NEW_MATERIAL_COST = 1.6
 /** Past this share of the base replaced, it is another glaze. */
 const MOST_REPLACED = 0.7
+
+const NOTHING = molesOf({})
 
 const isBase = line => !line.material?.isAddition
 const isAdjustable = line => line.material && isBase(line)
@@ -55,7 +57,7 @@ function conditionsOf(limits, wantsMelters) {
 /** The least weight added and taken away that meets the conditions, with the batch weight unchanged. */
 function smallestChange(lines, conditions) {
   const effects = lines.map(({ material }) => {
-    const moles = molesOf(material?.oxides ?? {})
+    const moles = material?.moles ?? NOTHING
     return conditions.map(condition => condition(moles))
   })
   const constraints = { weight: { equal: 0 } }
@@ -84,9 +86,9 @@ function smallestChange(lines, conditions) {
 }
 
 /** `lines` moved inside `limits`, each with its amount `before`, or null when that is out of reach. */
-export function adjustRecipe(lines, limits) {
+export function adjustRecipe(lines, limits, language) {
   const extras = PANTRY.filter(material => !lines.some(line => line.material === material))
-  const start = [...lines, ...extras.map(material => ({ name: material.name, material, amount: 0 }))]
+  const start = [...lines, ...extras.map(material => ({ name: localName(material, language), material, amount: 0 }))]
 
   for (const wantsMelters of limits.melters ? [true, false] : [false]) {
     const adjusted = smallestChange(start, conditionsOf(limits, wantsMelters))

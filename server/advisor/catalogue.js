@@ -1,5 +1,4 @@
 import { readFileSync } from 'node:fs'
-import { createInstance } from 'i18next'
 
 import { LANGUAGES, pickLanguage } from '../../pottery/languages.js'
 import { Refusal } from '../Refusal.js'
@@ -8,15 +7,16 @@ const readLocale = language => JSON.parse(readFileSync(new URL(`locales/${langua
 
 export const LOCALES = Object.fromEntries(LANGUAGES.map(language => [language, readLocale(language)]))
 
-const i18n = createInstance()
-await i18n.init({
-  fallbackLng: 'en',
-  resources: Object.fromEntries(LANGUAGES.map(language => [language, { translation: LOCALES[language] }])),
-  interpolation: { escapeValue: false },
-})
+/** A catalogue's strings as [dotted key, text] pairs. */
+export const flatten = (node, prefix = '') =>
+  Object.entries(node).flatMap(([key, value]) =>
+    typeof value === 'string' ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
+  )
 
 function catalogue(language) {
-  const say = i18n.getFixedT(language)
+  // No sentence here has plural forms, and i18next took half of the time that an answer takes.
+  const sentences = new Map(flatten(LOCALES[language]))
+  const say = (key, values) => sentences.get(key).replace(/{{(\w+)}}/g, (_, name) => values[name])
   const formats = [0, 1, 2].map(
     digits =>
       new Intl.NumberFormat(language, {

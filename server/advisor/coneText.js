@@ -6,7 +6,7 @@ import { entriesOf } from './wordSpotter.js'
 const WORDS = [...new Set(Object.values(LOCALES).flatMap(locale => entriesOf(foldText(locale.words.cone))))]
 const NUMBER = String.raw`(\d{1,3}(?:[.,]5(?!\d))?)(?!\d)`
 const CONE = new RegExp(
-  String.raw`(?:(?<![a-z])(?:${WORDS.join('|')})|[\^∆δ△])\s*${NUMBER}(?:\s*(?:-|–|~|/|to)\s*(?:cone\s*|\^)?${NUMBER})?|${NUMBER}\s*(?:号锥|番コーン|번 ?콘)`,
+  String.raw`(?:(?<![a-z가-힣])(?:${WORDS.join('|')})|[\^∆δ△])\s*${NUMBER}(?:\s*(?:-|–|~|/|to)\s*(?:cone\s*|\^)?${NUMBER})?|${NUMBER}\s*(?:号锥|番コーン|번 ?콘)`,
   'gu',
 )
 

@@ -78,7 +78,7 @@ function judge(lines, analysis, { cone, finish }, words) {
     set: say(`glaze.set.${limits.source}`, { from: limits.cones[0], to: limits.cones[1] }),
   }
   const found = breaches(analysis, limits)
-  const adjusted = found.length ? adjustRecipe(lines, limits) : null
+  const adjusted = found.length ? adjustRecipe(lines, limits, words.language) : null
   const result = adjusted?.analysis ?? analysis
   const isStiff = limits.melters && result.unity.melters < limits.melters - 0.05
   return [

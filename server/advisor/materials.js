@@ -1,5 +1,6 @@
 import { foldText } from '../../pottery/text.js'
 import { LOCALES } from './catalogue.js'
+import { molesOf } from './chemistry.js'
 import { MATERIAL_ROWS } from './materialTable.js'
 import { entriesOf } from './wordSpotter.js'
 
@@ -26,7 +27,10 @@ const byKeys = name =>
     .find(Boolean)
 
 for (const [name, role, oxides, aliases] of MATERIAL_ROWS) {
-  register({ name, role, oxides, isAddition: ADDITIONS.includes(role) }, [name, ...aliases.split(';')])
+  register({ name, role, oxides, moles: molesOf(oxides), isAddition: ADDITIONS.includes(role) }, [
+    name,
+    ...aliases.split(';'),
+  ])
 }
 for (const locale of Object.values(LOCALES)) {
   for (const [name, aliases] of Object.entries(locale.materials)) register(byKeys(name), entriesOf(aliases))
@@ -40,4 +44,10 @@ export function findMaterial(name) {
   // "Whiting (calcium carbonate)" says one thing twice.
   const [, outside, inside] = /^([^(]+)\(([^)]+)\)$/.exec(name) ?? []
   return outside && byKeys(outside) === byKeys(inside) ? byKeys(outside) : undefined
+}
+
+export function localName({ name }, language) {
+  if (language === 'en') return name
+  const [local] = entriesOf(LOCALES[language].materials[name] ?? name)
+  return local[0].toUpperCase() + local.slice(1)
 }

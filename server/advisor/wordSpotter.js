@@ -19,16 +19,16 @@ export const entriesOf = list =>
     .map(entry => entry.trim())
     .filter(Boolean)
 
-/** Potters mix English terms into any language, so both lists apply. */
+/** Potters mix English terms into any language, so both lists apply, except for negation: “no” is also Portuguese for “in the”. */
 function patternsFor(language) {
-  const sourceOf = key =>
-    [...new Set([language, 'en'])]
+  const sourceOf = (key, languages = [language, 'en']) =>
+    [...new Set(languages)]
       .flatMap(from => entriesOf(LOCALES[from].words[key]))
       .map(patternOf)
       .join('|')
   return {
     words: Object.fromEntries(Object.keys(LOCALES.en.words).map(key => [key, new RegExp(sourceOf(key), 'gu')])),
-    negatedBefore: new RegExp(`(?:${sourceOf('not')})(?: +\\p{L}+){0,2} *$`, 'u'),
+    negatedBefore: new RegExp(`(?:${sourceOf('not', [language]) || '(?!)'})(?: +\\p{L}+){0,2} *$`, 'u'),
     negatedAfter: new RegExp(`^ *(?:${sourceOf('notAfter')})`, 'u'),
   }
 }
@@ -42,5 +42,10 @@ export function spotter(text, language) {
   const isAffirmed = ({ 0: word, index }) =>
     !negatedBefore.test(folded.slice(Math.max(0, index - 40), index)) &&
     !negatedAfter.test(folded.slice(index + word.length, index + word.length + 20))
-  return key => [...folded.matchAll(words[key])].filter(isAffirmed).length
+  // Not matchAll, which would copy the long pattern on every call.
+  return key => {
+    let count = 0
+    for (let match; (match = words[key].exec(folded));) if (isAffirmed(match)) count += 1
+    return count
+  }
 }

@@ -1,14 +1,22 @@
 import { randomUUID } from 'node:crypto'
+import DataLoader from 'dataloader'
 
 import { validate } from '../../pottery/problems.js'
-import { settleQuota } from '../quota.js'
+import { settleQuotas } from '../quota.js'
 import { Refusal } from '../Refusal.js'
 import { advisorRequest, quotaRequest } from './requests.js'
 
 export async function advisorRoutes(app, { db, entitlements, advise, clock }) {
+  // Requests that arrive together share a transaction, and so one wait for the disk.
+  const quotas = new DataLoader(batch => settleQuotas(db, batch), {
+    cache: false,
+    maxBatchSize: 32,
+    batchScheduleFn: setImmediate,
+  })
+
   async function settle(request) {
     const { isPro } = await entitlements.statusOf(request.installId, clock())
-    return settleQuota(db, { ...request, isPro, now: clock() })
+    return quotas.load({ ...request, isPro, now: clock() })
   }
 
   // The answer is worked out before anything is counted, so a question that gets none costs nothing.

@@ -2,7 +2,7 @@ import assert from 'node:assert/strict'
 import { randomUUID } from 'node:crypto'
 import { describe, test } from 'node:test'
 
-import { pruneQuota } from '../../server/quota.js'
+import { pruneQuota } from '../../server/pruneQuota.js'
 import { DATABASES, spawnServer, startServer } from '../support/server.js'
 
 const times = (count, work) => Promise.all(Array.from({ length: count }, (_, index) => work(index)))
@@ -59,6 +59,17 @@ for (const { name, create, skip } of DATABASES) {
       for (let round = 0; round < 2; round++)
         assert.equal((await post('/quota', { installId: id, failedAttemptIds: [lost, late, late] })).quota.used, 1)
       for (const attemptId of [lost, late]) assert.equal((await ask(id, { attemptId })).code, 'duplicate-attempt')
+    })
+
+    test('many installs can each report 200 failed attempts at once', async t => {
+      const { ask } = await start(t)
+      const replies = await times(40, () =>
+        ask(randomUUID(), { failedAttemptIds: Array.from({ length: 200 }, () => randomUUID()) }),
+      )
+      assert.deepEqual(
+        replies.map(reply => reply.quota.used),
+        Array(40).fill(1),
+      )
     })
 
     test('at most 8 a month are given back', async t => {

@@ -1,9 +1,6 @@
 import { readFileSync } from 'node:fs'
 
-const flatten = (node, prefix = '') =>
-  Object.entries(node).flatMap(([key, value]) =>
-    typeof value === 'string' ? [[prefix + key, value]] : flatten(value, `${prefix}${key}.`),
-  )
+import { flatten } from '../../server/advisor/catalogue.js'
 
 /** A language's strings by their dotted keys. */
 export const readCatalogue = (folder, language) =>

@@ -1,0 +1,26 @@
+const TRANSFORMED = [
+  '(jest-)?react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  '@react-navigation',
+  '@gorhom',
+  '@shopify',
+  'mobx',
+  'standard-navigation',
+]
+
+const onPhone = platform => ({
+  preset: `jest-expo/${platform}`,
+  displayName: platform,
+  testMatch: ['<rootDir>/test/screens/*.test.js'],
+  resolver: 'react-native-worklets/jest/resolver.js',
+  setupFiles: ['react-native-gesture-handler/jestSetup.js', '<rootDir>/test/screens/phone.js'],
+  transform: { '\\.[jt]sx?$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
+  transformIgnorePatterns: [
+    `/node_modules/(?!${TRANSFORMED.join('|')})`,
+    '/node_modules/react-native-reanimated/plugin/',
+  ],
+})
+
+export default { projects: [onPhone('ios'), onPhone('android')], testTimeout: 120_000 }
