@@ -92,10 +92,11 @@ export class Potter {
     await this.pause()
   }
 
-  async pickBackup(text, button = 'Restore backup') {
+  /** `file` is a backup's text, or `{ path }`. */
+async pickBackup(file, button = 'Restore backup') {
     const chooser = this.page.waitForEvent('filechooser')
     await this.tap(button)
-    await (await chooser).setFiles({ name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(text) })
+    await (await chooser).setFiles(file.path ?? { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(file) })
   }
 
   async restoreSample(pieces, seed) {

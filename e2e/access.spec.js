@@ -24,30 +24,40 @@ for (const colorScheme of ['light', 'dark']) {
   })
 }
 
-/** Text that runs off the screen, is cut short in its box, or has a word broken across lines. */
-function findClipped() {
-  const clipped = []
+/** Text that runs off the screen, is cut short in its box, or has a word broken across lines, at a text size. */
+function findClipped(scale) {
+  const nodes = []
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT)
-  while (walker.nextNode()) {
-    const node = walker.currentNode
+  while (walker.nextNode()) nodes.push(walker.currentNode)
+  const shown = nodes.filter(({ parentElement }) => parentElement.checkVisibility({ opacityProperty: true }) && !parentElement.closest('[aria-hidden=true], textarea, svg'))
+
+  // A browser has no system text size, so each text is enlarged as a phone would. The tab bar has its own cap.
+  const texts = [...new Set(shown.map(node => node.parentElement))].filter(element => !element.closest('nav'))
+  for (const element of texts) element.style.zoom = scale
+
+  const scrollsSideways = element => Boolean(element) && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement))
+  const clipped = new Set()
+  for (const node of shown) {
     const element = node.parentElement
-    if (!element.checkVisibility({ opacityProperty: true }) || element.closest('[aria-hidden=true], textarea')) continue
-    if (element.scrollWidth > element.clientWidth + 1 && element.clientWidth) clipped.push(node.data)
+    if (element.scrollWidth > element.clientWidth + 1 && element.clientWidth) clipped.add(node.data)
     for (const { 0: word, index } of node.data.matchAll(/\p{L}{3,}/gu)) {
       const range = new Range()
       range.setStart(node, index)
       range.setEnd(node, index + word.length)
       const boxes = [...range.getClientRects()]
-      if (boxes.length > 1 || boxes[0]?.right > innerWidth || boxes[0]?.left < 0) clipped.push(word)
+      if (boxes.length > 1 || ((boxes[0]?.right > innerWidth || boxes[0]?.left < 0) && !scrollsSideways(element))) clipped.add(word)
     }
   }
-  return [...new Set(clipped)]
+  for (const element of texts) element.style.zoom = ''
+  return [...clipped]
 }
 
 for (const locale of ['de', 'pl']) {
-  test.describe(() => {
-    test.use({ locale, viewport: { width: 320, height: 640 } })
-    test(`nothing clips at 320 wide, ${locale}`, ({ potter, page }) =>
-      tour(potter, locale, async name => expect.soft(await page.evaluate(findClipped), name).toEqual([])))
-  })
+  for (const [width, scale] of [[320, 1], [390, 1.3]]) {
+    test.describe(() => {
+      test.use({ locale, viewport: { width, height: 640 } })
+      test(`nothing clips in ${locale}, ${width} wide with text at ${scale * 100}%`, ({ potter, page }) =>
+        tour(potter, locale, async name => expect.soft(await page.evaluate(findClipped, scale), name).toEqual([])))
+    })
+  }
 }

@@ -18,7 +18,7 @@ export class Database {
     const version = await db.read(sql => sql.value('PRAGMA user_version'))
     if (version > MIGRATIONS.length) throw new NewerDatabase(`Database version ${version}`)
 
-    await db.read(sql => sql.exec('PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -32000'))
+    await db.read(sql => sql.exec('PRAGMA foreign_keys = ON; PRAGMA temp_store = MEMORY; PRAGMA cache_size = -64000'))
     for (const [index, script] of MIGRATIONS.entries()) {
       if (index >= version) await db.write(sql => sql.exec(`${script}; PRAGMA user_version = ${index + 1}`))
     }

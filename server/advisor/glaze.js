@@ -100,7 +100,7 @@ export function adviseOnGlaze({ prompt, details }, words) {
   if (!recipe.lines.length) throw cannotAnswer('noRecipe')
 
   const lines = inPercent(recipe.lines)
-  const unknown = lines.filter(line => !line.material)
+  const unknown = [...lines.filter(line => !line.material), ...recipe.unread.map(name => ({ name }))]
   const analysis = analyse(lines)
   if (!analysis)
     throw unknown.length

@@ -4,7 +4,7 @@ import { findMaterial } from './materials.js'
 import { spotter } from './wordSpotter.js'
 
 const UNIT = String.raw`\s*(?<unit>%|kg|grams?|gr?|parts?)?`
-const AMOUNT = String.raw`(?<amount>\d{1,3}[.,]\d{3}[.,]\d+|\d+(?:[.,]\d+)?|[.,]\d+)${UNIT}`
+const AMOUNT = String.raw`(?<amount>\d{1,3}[.,]\d{3}[.,]\d+|\d+(?:[.,]\d+)?|(?<=^|\s)\.\d+)${UNIT}`
 const GAP = String.raw`[\s,;:=|.…_–—-]`
 
 /** The ways to split an entry, the likeliest first. Only the first two apply to a material that is not known. */
@@ -15,6 +15,8 @@ const LAYOUTS = [
   String.raw`^(?<name>.*\d),(?<amount>\d+(?:\.\d+)?)${UNIT}$`,
   // "Silica 30 300 g", where a batch weight follows
   String.raw`^(?<name>.*?\S)${GAP}+?${AMOUNT} \(?[\d.,]+ ?(?:%|k?g)?\)?$`,
+// "Silica 30 (sieve well)", where a remark follows
+  String.raw`^(?<name>.*?\S)${GAP}+?${AMOUNT}(?: ?\(.*\)|[ ,;–-]+(?!mesh)\p{L}\D*)$`,
 ].map(source => new RegExp(source, 'iu'))
 
 const trimmed = text => text.replace(/^[\s,;:=|*•·+–—-]+|[\s,;:=|*?!.…_–—-]+$/g, '')
@@ -87,8 +89,8 @@ const dwarfs = (entry, entries) =>
   !entry.unit && entry.amount > 100 && entry.amount > 2 * (sum(entries.map(other => other.amount)) - entry.amount)
 
 /**
- * Reads a recipe as potters type or paste it. Returns `lines` of `{ name, amount, material? }`, and under `unmeasured`
- * the materials that came without an amount.
+ * Reads a recipe as potters type or paste it. Returns `lines` of `{ name, amount, material? }`, under `unmeasured`
+ * the materials that came without an amount, and under `unread` any other line with a number in it.
  */
 export function readRecipe(text, language = 'en') {
   const texts = cleanLines(text).flatMap(entriesOn)
@@ -97,15 +99,17 @@ export function readRecipe(text, language = 'en') {
 
   const entries = []
   const bare = []
+const unread = []
   for (const [position, entry] of texts.entries()) {
     const readings = readingsOf(entry)
-    const material = findMaterial(entry)
+    const material = findMaterial(entry) ?? findMaterial(entry.replace(/[,;:=]\D*$/, ''))
     const measured = readings.find(reading => reading.material && !(material && reading.material.name === 'Stain'))
     if (measured) entries.push({ ...measured, position, text: entry, isAlsoName: Boolean(material) })
     else if (material) bare.push({ position, text: entry, reading: readings.find(reading => reading.material) })
-    else if (readings.length && /\d/.test(withoutCones(entry)) && !spotter(entry, language)('notAMaterial')) {
+    else if (/\d/.test(withoutCones(entry)) && !spotter(entry, language)('notAMaterial')) {
       const reading = readings.find(({ order }) => order === usualOrder) ?? (position > 0 ? readings[0] : null)
       if (reading) entries.push({ ...reading, position, text: entry })
+ else if (position > 0) unread.push(entry)
     }
   }
   for (const { reading, ...stain } of bare) if (reading) entries.push({ ...reading, ...stain, isAlsoName: true })
@@ -121,6 +125,6 @@ export function readRecipe(text, language = 'en') {
   )
   return {
     lines: lines.map(({ name, amount, material }) => ({ name, amount, material })),
-    unmeasured: unmeasured.map(entry => entry.text),
+    unmeasured: unmeasured.map(entry => entry.text), unread,
   }
 }

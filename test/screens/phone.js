@@ -13,6 +13,7 @@ jest.mock('@react-native-async-storage/async-storage', () =>
 )
 jest.mock('react-native-safe-area-context', () => require('react-native-safe-area-context/jest/mock').default)
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'))
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker')
 jest.mock('@gorhom/bottom-sheet', () => ({ __esModule: true, ...require('@gorhom/bottom-sheet/mock') }))
 
 // Nothing is laid out here, so lists are told that they fill a tall screen.

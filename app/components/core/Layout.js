@@ -5,12 +5,15 @@ import { RADIUS } from '../../style/tokens.js'
 import { Copy, Icon } from './Copy.js'
 import { Tap } from './Tap.js'
 
+const gaps = {}
+const gapOf = gap => (gaps[gap] ??= StyleSheet.create({ spaced: { gap } }).spaced)
+
 export const Stack = ({ gap = 8, grow, style, ...props }) => (
-  <View {...props} style={[{ gap }, grow && layout.grow, style]} />
+  <View {...props} style={[gapOf(gap), grow && layout.grow, style]} />
 )
 
 export const Row = ({ gap = 8, wrap, spread, style, ...props }) => (
-  <View {...props} style={[layout.row, { gap }, wrap && layout.wrap, spread && layout.spread, style]} />
+  <View {...props} style={[layout.row, gapOf(gap), wrap && layout.wrap, spread && layout.spread, style]} />
 )
 
 /** Buttons that share a line while they fit. */

@@ -30,7 +30,7 @@ export function List({ rows, renderRow, header, footer, empty, bare, hasForm, ..
       data={rows}
       keyExtractor={keyOf}
       renderItem={renderItem}
-      drawDistance={120}
+      drawDistance={80}
       maintainVisibleContentPosition={STAY_PUT}
       keyboardShouldPersistTaps='handled'
       keyboardDismissMode={hasForm ? 'none' : 'on-drag'}

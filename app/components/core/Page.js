@@ -78,7 +78,7 @@ export function Page({ title, exit, action, pinned, plus, footer, children }) {
           style={[styles.ground, { height: footerHeight ? foot + footerHeight - 24 : foot - TAB_BAR.height / 2 }]}
         />
       )}
-      <KeyboardStickyView offset={{ opened: foot - 8 }} style={[styles.dock, { bottom: foot }]}>
+      <KeyboardStickyView enabled={!isInTab} offset={{ opened: foot - 8 }} style={[styles.dock, { bottom: foot }]}>
         <View style={styles.docked}>
           {plus && <PlusButton {...plus} />}
           <FocusedToast />

@@ -8,7 +8,7 @@ import { Icon } from './Copy.js'
 
 const keyOf = row => row.key
 
-const HANDLE = { width: 36, height: TOUCH, alignItems: 'center', justifyContent: 'center', cursor: 'grab' }
+const HANDLE = { width: 36, height: TOUCH, alignItems: 'center', justifyContent: 'center', cursor: 'pointer' }
 
 /**
  * Rows that can be dragged by a handle. `renderRow(row, name, controls)` places the controls: the `handle`, the

@@ -3,14 +3,14 @@ import { View } from 'react-native'
 import { themedStyles } from '../../context/ThemeContext.js'
 import { Copy } from './Copy.js'
 
-/** Equal columns. A cell is a text, or a list whose further lines are quieter. */
+/**  A cell is a text, or a list whose further lines are quieter. */
 export function Table({ label, head, rows }) {
   const styles = useStyles()
   return (
     <View role='table' aria-label={label}>
       <View role='row' style={styles.row}>
-        {head.map(title => (
-          <Copy key={title} role='columnheader' kind='label' tone='muted' style={styles.cell}>
+        {head.map((title, column) => (
+          <Copy key={title} role='columnheader' kind='label' tone='muted' style={column ? styles.cell : styles.first}>
             {title}
           </Copy>
         ))}
@@ -18,7 +18,7 @@ export function Table({ label, head, rows }) {
       {rows.map((cells, row) => (
         <View key={row} accessible role='row' style={[styles.row, styles.ruled]}>
           {cells.map((cell, column) => (
-            <View key={column} role='cell' style={styles.cell}>
+            <View key={column} role='cell' style={column ? styles.cell : styles.first}>
               {[cell].flat().map((text, line) => (
                 <Copy key={line} kind={column ? 'small' : 'label'} tone={line ? 'muted' : 'text'}>
                   {text}
@@ -35,5 +35,6 @@ export function Table({ label, head, rows }) {
 const useStyles = themedStyles(colors => ({
   row: { flexDirection: 'row', gap: 4, paddingVertical: 8 },
   ruled: { borderTopWidth: 1, borderTopColor: colors.rule },
-  cell: { flex: 1 },
+  first: { flex: 1.3 },
+cell: { flex: 1 },
 }))

@@ -38,17 +38,19 @@ const Notice = observer(function Notice({ notice: { message, change, offer, unti
       wrapperStyle={styles.wrapper}
       contentStyle={styles.content}
       style={[styles.toast, { backgroundColor: inverse.band }]}>
-      <Row wrap gap={0}>
+<Row gap={0}>
+<Row wrap gap={0} style={styles.body}>
         <Copy tone={inverse.text} style={styles.message}>
           {message}
         </Copy>
         <Row wrap gap={0} style={styles.actions}>
           {offer && <Button kind='plain' tone={inverse.accent} title={offer.label} onPress={notices.acceptOffer} />}
           {log.canUndo(change) && <Button kind='plain' tone={inverse.accent} title={t('common.undo')} onPress={undo} />}
-          <IconButton icon='close' tone={inverse.muted} label={t('common.dismiss')} onPress={notices.dismiss} />
         </Row>
       </Row>
-    </Snackbar>
+          <IconButton icon='close' tone={inverse.muted} label={t('common.dismiss')} onPress={notices.dismiss} />
+</Row>
+</Snackbar>
   )
 })
 
@@ -62,6 +64,7 @@ const styles = StyleSheet.create({
   wrapper: { position: 'relative', paddingBottom: 0, paddingHorizontal: 0 },
   toast: { margin: 0, marginTop: 8, borderRadius: RADIUS.card },
   content: { marginVertical: 2, marginRight: 0 },
+  body: { flex: 1 },
   message: { flexGrow: 1, flexBasis: 140, paddingVertical: 8 },
   actions: { marginLeft: 'auto', justifyContent: 'flex-end', maxWidth: '100%' },
 })

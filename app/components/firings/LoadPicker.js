@@ -29,7 +29,7 @@ const LoadRow = observer(function LoadRow({ piece, load }) {
           <StageBadge stage={piece.stage} />
         </Row>
       </Row>
-      {Boolean(detail) && <Hint numberOfLines={1}>{detail}</Hint>}
+      {Boolean(detail) && <Hint numberOfLines={2}>{detail}</Hint>}
     </TickRow>
   )
 })

@@ -108,5 +108,5 @@ export const RecipeLines = observer(function RecipeLines({ form, problems, scrol
 
 const styles = StyleSheet.create({
   line: { alignItems: 'flex-start' },
-  percent: { width: 76 },
+  percent: { width: 68 },
 })

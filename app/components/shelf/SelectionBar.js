@@ -1,13 +1,16 @@
 import { observer } from 'mobx-react-lite'
+import { StyleSheet } from 'react-native'
 
 import { useStudio } from '../../context/StudioContext.js'
 import { useWords } from '../../context/WordsContext.js'
 import { oncePerTap } from '../../hooks/doubleTap.js'
 import { useGoTo } from '../../hooks/useGoTo.js'
+import { BROKEN_ICON } from '../../style/tokens.js'
 import { Button } from '../core/Button.js'
-import { Chip } from '../core/Choices.js'
+import { Copy, Icon } from '../core/Copy.js'
 import { FooterCard } from '../core/FooterCard.js'
 import { Row } from '../core/Layout.js'
+import { Tap } from '../core/Tap.js'
 
 export const SelectionBar = observer(function SelectionBar({ actions }) {
   const { shelf, firings } = useStudio()
@@ -28,17 +31,22 @@ export const SelectionBar = observer(function SelectionBar({ actions }) {
   }
 
   const others = [
-    ['piece.setStage', actions.setStage],
-    ['piece.linkGlaze', actions.linkGlaze],
-    ['shelf.logFiringWith', logFiring],
-    [isBrokenView ? 'piece.markWhole' : 'piece.markBroken', ids => actions.setBroken(ids, !isBrokenView)],
+    { icon: 'swap-horizontal', title: t('piece.setStage'), action: actions.setStage },
+    { icon: 'water-plus-outline', title: t('piece.linkGlaze'), action: actions.linkGlaze },
+    { icon: 'fire', title: t('firings.add'), label: t('shelf.logFiringWith'), action: logFiring },
+    { icon: BROKEN_ICON, title: t(isBrokenView ? 'piece.markWhole' : 'piece.markBroken'), action: ids => actions.setBroken(ids, !isBrokenView) },
   ]
 
   return (
     <FooterCard>
-      <Row wrap gap={6}>
-        {others.map(([key, action]) => (
-          <Chip key={key} grow title={t(key)} disabled={disabled} onPress={onSelected(action)} />
+      <Row gap={4} style={styles.others}>
+        {others.map(({ icon, title, label, action }) => (
+          <Tap key={icon} label={label} disabled={disabled} onPress={onSelected(action)} style={styles.other}>
+            <Icon name={icon} tone='accent' />
+            <Copy kind='small' maxFontSizeMultiplier={1.3} style={styles.title}>
+              {title}
+            </Copy>
+          </Tap>
         ))}
       </Row>
       {!isBrokenView && shelf.filter !== 'finished' && (
@@ -52,4 +60,10 @@ export const SelectionBar = observer(function SelectionBar({ actions }) {
       )}
     </FooterCard>
   )
+})
+
+const styles = StyleSheet.create({
+  others: { alignItems: 'stretch' },
+  other: { flex: 1, alignItems: 'center', justifyContent: 'flex-start' },
+  title: { textAlign: 'center' },
 })

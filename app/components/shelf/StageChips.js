@@ -1,9 +1,11 @@
+import { ScrollView } from 'react-native'
+
 import { STAGES } from '../../../pottery/stages.js'
 import { themedStyles, useLook } from '../../context/ThemeContext.js'
 import { useWords } from '../../context/WordsContext.js'
 import { RADIUS } from '../../style/tokens.js'
 import { Copy } from '../core/Copy.js'
-import { Row } from '../core/Layout.js'
+
 import { Tap } from '../core/Tap.js'
 
 export function StageChips({ counts, filter, onChange }) {
@@ -13,7 +15,7 @@ export function StageChips({ counts, filter, onChange }) {
   const filters = ['all', ...STAGES, ...(counts?.broken || filter === 'broken' ? ['broken'] : [])]
 
   return (
-    <Row wrap gap={4}>
+    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps='handled' style={styles.strip} contentContainerStyle={styles.chips}>
       {filters.map(name => {
         const isOn = name === filter
         const { fill, label } = colors.stages[name] ?? {
@@ -33,7 +35,7 @@ export function StageChips({ counts, filter, onChange }) {
               { borderBottomColor: fill },
               isOn && { backgroundColor: fill, borderColor: colors.text, borderBottomColor: colors.text },
             ]}>
-            <Copy kind={isOn ? 'label' : 'small'} tone={tone}>
+            <Copy kind='small' tone={tone}>
               {t(`stage.${name}`)}{' '}
             </Copy>
             <Copy kind='strong' tone={tone}>
@@ -42,15 +44,17 @@ export function StageChips({ counts, filter, onChange }) {
           </Tap>
         )
       })}
-    </Row>
+    </ScrollView>
   )
 }
 
 const useStyles = themedStyles(colors => ({
-  chip: {
+  strip: { marginHorizontal: -16 },
+chips: { flexGrow: 1, gap: 4, paddingHorizontal: 16 },
+chip: {
     flexGrow: 1,
     alignItems: 'center',
-    paddingHorizontal: 2,
+    paddingHorizontal: 3,
     paddingTop: 3,
     borderWidth: 1,
     borderBottomWidth: 3,

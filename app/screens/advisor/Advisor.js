@@ -1,6 +1,7 @@
 import { useFocusEffect } from '@react-navigation/native'
 import { observer } from 'mobx-react-lite'
 import { useCallback, useEffect, useRef, useState } from 'react'
+import { Keyboard } from 'react-native'
 
 import { ADVISOR_MODES } from '../../../pottery/advisor.js'
 import { describeFailure, QuestionCard } from '../../components/advisor/QuestionCard.js'
@@ -46,7 +47,8 @@ export const Advisor = observer(function Advisor() {
   }, [hasLanded, sent])
 
   async function send(question) {
-    setSent(null)
+    Keyboard.dismiss()
+setSent(null)
     const result = await advisor.send(question)
     if (result.outcome === 'offline') notices.show({ message: t('advisor.offline') })
     else if (result.outcome === 'used-up') goTo.editor('Paywall')
