@@ -93,10 +93,12 @@ export class Potter {
   }
 
   /** `file` is a backup's text, or `{ path }`. */
-async pickBackup(file, button = 'Restore backup') {
+  async pickBackup(file, button = 'Restore backup') {
     const chooser = this.page.waitForEvent('filechooser')
     await this.tap(button)
-    await (await chooser).setFiles(file.path ?? { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(file) })
+    await (
+      await chooser
+    ).setFiles(file.path ?? { name: 'backup.json', mimeType: 'application/json', buffer: Buffer.from(file) })
   }
 
   async restoreSample(pieces, seed) {

@@ -29,13 +29,18 @@ function findClipped(scale) {
   const nodes = []
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT)
   while (walker.nextNode()) nodes.push(walker.currentNode)
-  const shown = nodes.filter(({ parentElement }) => parentElement.checkVisibility({ opacityProperty: true }) && !parentElement.closest('[aria-hidden=true], textarea, svg'))
+  const shown = nodes.filter(
+    ({ parentElement }) =>
+      parentElement.checkVisibility({ opacityProperty: true }) &&
+      !parentElement.closest('[aria-hidden=true], textarea, svg'),
+  )
 
   // A browser has no system text size, so each text is enlarged as a phone would. The tab bar has its own cap.
   const texts = [...new Set(shown.map(node => node.parentElement))].filter(element => !element.closest('nav'))
   for (const element of texts) element.style.zoom = scale
 
-  const scrollsSideways = element => Boolean(element) && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement))
+  const scrollsSideways = element =>
+    Boolean(element) && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement))
   const clipped = new Set()
   for (const node of shown) {
     const element = node.parentElement
@@ -45,7 +50,8 @@ function findClipped(scale) {
       range.setStart(node, index)
       range.setEnd(node, index + word.length)
       const boxes = [...range.getClientRects()]
-      if (boxes.length > 1 || ((boxes[0]?.right > innerWidth || boxes[0]?.left < 0) && !scrollsSideways(element))) clipped.add(word)
+      if (boxes.length > 1 || ((boxes[0]?.right > innerWidth || boxes[0]?.left < 0) && !scrollsSideways(element)))
+        clipped.add(word)
     }
   }
   for (const element of texts) element.style.zoom = ''
@@ -53,7 +59,10 @@ function findClipped(scale) {
 }
 
 for (const locale of ['de', 'pl']) {
-  for (const [width, scale] of [[320, 1], [390, 1.3]]) {
+  for (const [width, scale] of [
+    [320, 1],
+    [390, 1.3],
+  ]) {
     test.describe(() => {
       test.use({ locale, viewport: { width, height: 640 } })
       test(`nothing clips in ${locale}, ${width} wide with text at ${scale * 100}%`, ({ potter, page }) =>

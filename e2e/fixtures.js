@@ -8,6 +8,7 @@ export { expect }
 /** `potter` has the app open on a fresh install, against the real backend. A console error fails the test. */
 export const test = base.extend({
   server: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright reads the dependencies of a fixture from this pattern
     async ({}, provide) => {
       const server = await spawnServer({ DATA_DIR: scratchFolder(), TEST_PURCHASES: '1' }, { command: 'serve' })
       await provide(server)

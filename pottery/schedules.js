@@ -3,7 +3,7 @@ import { convertTemperature } from './units.js'
 
 export const SEGMENT_KINDS = ['ramp', 'hold', 'cool']
 
-export const roomTemperature = unit => convertTemperature(20, 'C', unit)
+const roomTemperature = unit => convertTemperature(20, 'C', unit)
 
 const USUAL = { C: { rate: 100, cooled: 100 }, F: { rate: 180, cooled: 200 } }
 

@@ -7,12 +7,12 @@ import { ROOT } from '../server/paths.js'
 
 const STAND_IN = '--stand-in'
 const args = process.argv.slice(2)
-const { PORT = '8787', ...env } = process.env
+const PORT = process.env.PORT ?? '8787'
 const start = (script, scriptArgs, variables, stdin) =>
   spawn(process.execPath, [script, ...scriptArgs], {
     cwd: ROOT,
     stdio: [stdin, 'inherit', 'inherit'],
-    env: { ...variables, ...env },
+    env: { ...variables, ...process.env },
   })
 
 const backend = start(

@@ -29,12 +29,10 @@ const environment = z.object({
   GOOGLE_PRIVATE_KEY: pem,
 })
 
-export class BadSetting extends Error {}
-
 function storeKeys(env, names) {
   const missing = Object.values(names).filter(name => !env[name])
   if (missing.length === Object.keys(names).length) return null
-  if (missing.length) throw new BadSetting(`Also set ${missing.join(' and ')}.`)
+  if (missing.length) throw new Error(`Also set ${missing.join(' and ')}.`)
   return { appId: APP_ID, ...Object.fromEntries(Object.entries(names).map(([key, name]) => [key, env[name]])) }
 }
 
@@ -42,7 +40,7 @@ export function readSettings(variables, defaultDataDir) {
   const { data: env, error } = environment.safeParse(
     Object.fromEntries(Object.entries(variables).filter(([, value]) => value)),
   )
-  if (error) throw new BadSetting(error.issues.map(issue => `${issue.path}: ${issue.message}`).join('\n'))
+  if (error) throw new Error(error.issues.map(issue => `${issue.path}: ${issue.message}`).join('\n'))
   return {
     host: env.HOST,
     port: env.PORT,

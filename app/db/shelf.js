@@ -8,7 +8,7 @@ export const WAITS_IN_KILN = `EXISTS (
   WHERE loaded.pieceId = Piece.id AND unloadedOn IS NULL AND Firing.id IS NOT ?
     AND NOT EXISTS (SELECT 1 FROM StageChange WHERE firingId = Firing.id AND pieceId = Piece.id))`
 
-export const GLAZE_NAMES = `(
+const GLAZE_NAMES = `(
   SELECT json_group_array(GlazeRecipe.name ORDER BY layer)
   FROM PieceGlaze JOIN GlazeRecipe ON GlazeRecipe.id = recipeId WHERE pieceId = Piece.id)`
 

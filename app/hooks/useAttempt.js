@@ -4,7 +4,7 @@ import { InvalidInput } from '../../pottery/problems.js'
 import { useStudio } from '../context/StudioContext.js'
 import { useWords } from '../context/WordsContext.js'
 
-export const failureKey = error =>
+const failureKey = error =>
   /full|quota|no space/i.test(`${error?.name} ${error?.message}`) ? 'error.storageFull' : 'error.notSaved'
 
 /** Runs an action. If it fails, a toast says so and the result is undefined. */

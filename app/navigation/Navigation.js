@@ -18,7 +18,7 @@ const Tab = createBottomTabNavigator()
 const BARE = { headerShown: false }
 const DOCUMENT_TITLE = { enabled: false }
 
-const toScreen = ({ name, component }) => <Stack.Screen key={name} name={name} component={component} />
+const toScreen = ({ name, load }) => <Stack.Screen key={name} name={name} getComponent={load} />
 
 function Coverable({ children }) {
   return <View style={[StyleSheet.absoluteFill, !useIsFocused() && COVERED_STYLE]}>{children}</View>

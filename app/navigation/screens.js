@@ -13,26 +13,28 @@ import { PieceDetail } from '../screens/shelf/PieceDetail.js'
 import { PieceEditor } from '../screens/shelf/PieceEditor.js'
 import { Shelf } from '../screens/shelf/Shelf.js'
 
+// Each `load` is a function so that Metro evaluates a screen only when it is first shown.
+
 /** Records link to one another, so each of the log's tabs can show all three kinds. */
 const DETAILS = [
-  { name: 'PieceDetail', path: 'piece/:id', component: PieceDetail },
-  { name: 'RecipeDetail', path: 'recipe/:id', component: RecipeDetail },
-  { name: 'FiringDetail', path: 'firing/:id', component: FiringDetail },
+  { name: 'PieceDetail', path: 'piece/:id', load: () => PieceDetail },
+  { name: 'RecipeDetail', path: 'recipe/:id', load: () => RecipeDetail },
+  { name: 'FiringDetail', path: 'firing/:id', load: () => FiringDetail },
 ]
 
 export const TABS = [
-  { name: 'Shelf', path: 'shelf', icon: 'bowl-outline', component: Shelf, details: DETAILS },
-  { name: 'Glazes', path: 'glazes', icon: 'flask-outline', component: GlazeLibrary, details: DETAILS },
-  { name: 'Firings', path: 'firings', icon: 'fire', component: FiringLog, details: DETAILS },
-  { name: 'Advisor', path: 'advisor', icon: 'lightbulb-on-outline', component: Advisor, details: [] },
-  { name: 'Settings', path: 'settings', icon: 'cog-outline', component: Settings, details: [] },
+  { name: 'Shelf', path: 'shelf', icon: 'bowl-outline', load: () => Shelf, details: DETAILS },
+  { name: 'Glazes', path: 'glazes', icon: 'flask-outline', load: () => GlazeLibrary, details: DETAILS },
+  { name: 'Firings', path: 'firings', icon: 'fire', load: () => FiringLog, details: DETAILS },
+  { name: 'Advisor', path: 'advisor', icon: 'lightbulb-on-outline', load: () => Advisor, details: [] },
+  { name: 'Settings', path: 'settings', icon: 'cog-outline', load: () => Settings, details: [] },
 ]
 
 export const MODALS = [
-  { name: 'PieceEditor', path: 'edit/piece', component: PieceEditor },
-  { name: 'RecipeEditor', path: 'edit/recipe', component: RecipeEditor },
-  { name: 'FiringEditor', path: 'edit/firing', component: FiringEditor },
-  { name: 'Unloading', path: 'unload/:id', component: Unloading },
-  { name: 'Paywall', path: 'pro', component: Paywall },
-  { name: 'Support', path: 'settings/support', component: Support },
+  { name: 'PieceEditor', path: 'edit/piece', load: () => PieceEditor },
+  { name: 'RecipeEditor', path: 'edit/recipe', load: () => RecipeEditor },
+  { name: 'FiringEditor', path: 'edit/firing', load: () => FiringEditor },
+  { name: 'Unloading', path: 'unload/:id', load: () => Unloading },
+  { name: 'Paywall', path: 'pro', load: () => Paywall },
+  { name: 'Support', path: 'settings/support', load: () => Support },
 ]

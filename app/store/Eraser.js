@@ -31,7 +31,7 @@ export class Eraser {
     shelf.showEverything()
     await files.clearExports()
     // Rebuilding the file needs free space, and the records are gone either way.
-await log.read(scrubFile).catch(() => {})
+    await log.read(scrubFile).catch(() => {})
     this.sendWaiting().then(() => pro.collectReceipts())
   }
 

@@ -3,7 +3,6 @@ import { AtkinsonHyperlegible_700Bold } from '@expo-google-fonts/atkinson-hyperl
 import { EBGaramond_400Regular } from '@expo-google-fonts/eb-garamond/400Regular'
 import MaterialCommunityIcons from '@expo/vector-icons/MaterialCommunityIcons'
 
-
 import { StyleSheet } from 'react-native'
 
 export const FONT_FILES = {
@@ -33,7 +32,10 @@ const typeScale = ({ regular, bold, serif }) => ({
   label: { ...bold, fontSize: 13, lineHeight: 18 },
 })
 
-export const TYPE_SCALES = { bundled: StyleSheet.create(typeScale(BUNDLED)), system: StyleSheet.create(typeScale(SYSTEM)) }
+export const TYPE_SCALES = {
+  bundled: StyleSheet.create(typeScale(BUNDLED)),
+  system: StyleSheet.create(typeScale(SYSTEM)),
+}
 
 /** The bundled fonts have no Japanese, Korean or Chinese. */
 export const typeScaleFor = language => (['ja', 'ko', 'zh-Hans'].includes(language) ? 'system' : 'bundled')

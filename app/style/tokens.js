@@ -49,11 +49,11 @@ export const PALETTES = {
 
 export const RADIUS = { card: 12, control: 5 }
 export const TOUCH = 44
-export const COLUMN_WIDTH = 640
+
 export const TAB_BAR = { height: 60, gap: 8, maxWidth: 500 }
 
 export const STAGE_ICONS = { greenware: 'leaf', bisque: 'fire', glazed: 'water', finished: 'check-decagram' }
 export const BROKEN_ICON = 'image-broken-variant'
 
 /** Centres content on a wide screen. */
-export const COLUMN = { width: '100%', maxWidth: COLUMN_WIDTH, alignSelf: 'center' }
+export const COLUMN = { width: '100%', maxWidth: 640, alignSelf: 'center' }

@@ -15,7 +15,7 @@ const LAYOUTS = [
   String.raw`^(?<name>.*\d),(?<amount>\d+(?:\.\d+)?)${UNIT}$`,
   // "Silica 30 300 g", where a batch weight follows
   String.raw`^(?<name>.*?\S)${GAP}+?${AMOUNT} \(?[\d.,]+ ?(?:%|k?g)?\)?$`,
-// "Silica 30 (sieve well)", where a remark follows
+  // "Silica 30 (sieve well)", where a remark follows
   String.raw`^(?<name>.*?\S)${GAP}+?${AMOUNT}(?: ?\(.*\)|[ ,;–-]+(?!mesh)\p{L}\D*)$`,
 ].map(source => new RegExp(source, 'iu'))
 
@@ -99,7 +99,7 @@ export function readRecipe(text, language = 'en') {
 
   const entries = []
   const bare = []
-const unread = []
+  const unread = []
   for (const [position, entry] of texts.entries()) {
     const readings = readingsOf(entry)
     const material = findMaterial(entry) ?? findMaterial(entry.replace(/[,;:=]\D*$/, ''))
@@ -109,7 +109,7 @@ const unread = []
     else if (/\d/.test(withoutCones(entry)) && !spotter(entry, language)('notAMaterial')) {
       const reading = readings.find(({ order }) => order === usualOrder) ?? (position > 0 ? readings[0] : null)
       if (reading) entries.push({ ...reading, position, text: entry })
- else if (position > 0) unread.push(entry)
+      else if (position > 0) unread.push(entry)
     }
   }
   for (const { reading, ...stain } of bare) if (reading) entries.push({ ...reading, ...stain, isAlsoName: true })
@@ -125,6 +125,7 @@ const unread = []
   )
   return {
     lines: lines.map(({ name, amount, material }) => ({ name, amount, material })),
-    unmeasured: unmeasured.map(entry => entry.text), unread,
+    unmeasured: unmeasured.map(entry => entry.text),
+    unread,
   }
 }

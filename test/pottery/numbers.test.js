@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 
 import { readNumber } from '../../pottery/numbers.js'
 import { recipeTotal } from '../../pottery/recipes.js'

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 
 import { CONES, coneTemperature } from '../../pottery/cones.js'
 import { LANGUAGES } from '../../pottery/languages.js'
@@ -31,7 +31,7 @@ test('a recipe reads the same however it is typed', () => {
     '\ufeffClear 4321\r\n\r\nCUSTER\t40%\r\n\r\nsilica\t29.5 %\r\nwhiting\t20.5%\r\n3134\t10%\r\nTotal\t100',
     'Material,Amount\n"feldspar,Custer",40\nSilica,29.5\nWhiting,20.5\nfrit,Ferro 3134,10',
     'Custer ,40\nSilica...29.5 (sieve 80 mesh)\nWhiting 20.5 - the fine one\nFrit 3134 , 10',
-'Custer;40\nSilica;29,5\nWhiting;20,5\nFrit 3134;10',
+    'Custer;40\nSilica;29,5\nWhiting;20,5\nFrit 3134;10',
     'Cone 6 clear\n1. Custer ..... 40\n2. Silica (325 mesh): 29.5\n- Whiting – 20.5\n• Frit 3134 = １０',
     'Please fix this for cone 6: custer 40, silica 29.5, whiting 20.5 and frit 3134 10',
     'Custer 40 400 g\nSilica 29.5 295 g\nWhiting 20.5 205 g\nFrit 3134 10 100 g',
@@ -70,7 +70,7 @@ test('unknown materials are named, hazards flagged, and limits admitted', () => 
   assert.match(glaze('Manganese dioxide 60\nRedart 30\nSilica 10', '10'), /out of reach/)
   assert.match(glaze(RECIPE, '018'), /no published limits/)
   assert.match(glaze(RECIPE, '8'), /nearest set/)
-assert.match(glaze(`${RECIPE}\nSome 3 scoops of ash`), /I don't know Some 3 scoops of ash/)
+  assert.match(glaze(`${RECIPE}\nSome 3 scoops of ash`), /I don't know Some 3 scoops of ash/)
 })
 
 test('what cannot be answered says what to add', () => {
@@ -78,7 +78,7 @@ test('what cannot be answered says what to add', () => {
   assert.throws(() => glaze('Blue Rutile PC-20 100'), refusedWith(/bought glaze/))
   assert.throws(() => glaze('Silica 30\nFrit 3134\nWhiting 20'), refusedWith(/amount for Frit 3134/))
   assert.throws(() => glaze('Silica,30\nTalc,n/a\nWhiting,20'), refusedWith(/amount for Talc/))
-assert.throws(() => advise({ mode: 'firing', prompt: 'stoneware' }), refusedWith(/Add the cone/))
+  assert.throws(() => advise({ mode: 'firing', prompt: 'stoneware' }), refusedWith(/Add the cone/))
   assert.throws(() => defect('It looks odd', { defect: 'other' }), refusedWith(/Describe/))
 })
 

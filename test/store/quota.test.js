@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 
 import { Backend } from '../../app/api/Backend.js'
 import { DAY_MS } from '../../pottery/pro.js'

@@ -1,6 +1,6 @@
 import assert from 'node:assert/strict'
 import { test } from 'node:test'
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 
 import { isBackwards, STAGES } from '../../pottery/stages.js'
 import { job, prepare } from '../support/randomWork.js'

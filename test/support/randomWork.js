@@ -1,4 +1,4 @@
-import fc from 'fast-check'
+import * as fc from 'fast-check'
 
 import { DEFECTS, OUTCOMES, VERDICTS } from '../../pottery/outcomes.js'
 import { FIRING_TYPES, STAGES } from '../../pottery/stages.js'

@@ -4,6 +4,14 @@ import { Copy } from './Copy.js'
 import { Stack } from './Layout.js'
 import { Sheet } from './Sheet.js'
 
+export const discardQuestion = t => ({
+  title: t('editor.discardTitle'),
+  message: t('editor.discardMessage'),
+  confirm: t('editor.discard'),
+  decline: t('editor.keepEditing'),
+  isDestructive: true,
+})
+
 /** Answers true for `confirm`, "other" for the `other` choice, and nothing when it is declined. */
 export function ConfirmSheet({ title, message, confirm, isDestructive, other, decline, onDone }) {
   const { t } = useWords()

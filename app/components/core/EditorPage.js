@@ -5,7 +5,7 @@ import { useWords } from '../../context/WordsContext.js'
 import { askBeforeClosing } from '../../device/leaving'
 import { useSheets } from '../../hooks/useSheets.js'
 import { Button } from './Button.js'
-import { ConfirmSheet } from './ConfirmSheet.js'
+import { ConfirmSheet, discardQuestion } from './ConfirmSheet.js'
 import { Note } from './Layout.js'
 import { Page, Scroll } from './Page.js'
 
@@ -17,14 +17,7 @@ export function useLeaveGuard(isChanged) {
   const isSaved = useRef(false)
 
   usePreventRemove(isChanged, async ({ data }) => {
-    const question = {
-      title: t('editor.discardTitle'),
-      message: t('editor.discardMessage'),
-      confirm: t('editor.discard'),
-      decline: t('editor.keepEditing'),
-    }
-    if (isSaved.current || (await present(ConfirmSheet, { ...question, isDestructive: true })))
-      navigation.dispatch(data.action)
+    if (isSaved.current || (await present(ConfirmSheet, discardQuestion(t)))) navigation.dispatch(data.action)
   })
   useEffect(() => (isChanged ? askBeforeClosing() : undefined), [isChanged])
 

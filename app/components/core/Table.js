@@ -36,5 +36,5 @@ const useStyles = themedStyles(colors => ({
   row: { flexDirection: 'row', gap: 4, paddingVertical: 8 },
   ruled: { borderTopWidth: 1, borderTopColor: colors.rule },
   first: { flex: 1.3 },
-cell: { flex: 1 },
+  cell: { flex: 1 },
 }))

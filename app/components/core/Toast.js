@@ -38,19 +38,21 @@ const Notice = observer(function Notice({ notice: { message, change, offer, unti
       wrapperStyle={styles.wrapper}
       contentStyle={styles.content}
       style={[styles.toast, { backgroundColor: inverse.band }]}>
-<Row gap={0}>
-<Row wrap gap={0} style={styles.body}>
-        <Copy tone={inverse.text} style={styles.message}>
-          {message}
-        </Copy>
-        <Row wrap gap={0} style={styles.actions}>
-          {offer && <Button kind='plain' tone={inverse.accent} title={offer.label} onPress={notices.acceptOffer} />}
-          {log.canUndo(change) && <Button kind='plain' tone={inverse.accent} title={t('common.undo')} onPress={undo} />}
+      <Row gap={0}>
+        <Row wrap gap={0} style={styles.body}>
+          <Copy tone={inverse.text} style={styles.message}>
+            {message}
+          </Copy>
+          <Row wrap gap={0} style={styles.actions}>
+            {offer && <Button kind='plain' tone={inverse.accent} title={offer.label} onPress={notices.acceptOffer} />}
+            {log.canUndo(change) && (
+              <Button kind='plain' tone={inverse.accent} title={t('common.undo')} onPress={undo} />
+            )}
+          </Row>
         </Row>
+        <IconButton icon='close' tone={inverse.muted} label={t('common.dismiss')} onPress={notices.dismiss} />
       </Row>
-          <IconButton icon='close' tone={inverse.muted} label={t('common.dismiss')} onPress={notices.dismiss} />
-</Row>
-</Snackbar>
+    </Snackbar>
   )
 })
 

@@ -22,7 +22,7 @@ const LaterNoteSheet = observer(function LaterNoteSheet({ firingId, onDone }) {
     <Sheet title={t('later.add')}>
       <Field
         multiline
-        
+
         label={t('later.note')}
         value={note.text}
         onChange={text => drafts.change(key, { text })}

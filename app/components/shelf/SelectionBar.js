@@ -34,7 +34,11 @@ export const SelectionBar = observer(function SelectionBar({ actions }) {
     { icon: 'swap-horizontal', title: t('piece.setStage'), action: actions.setStage },
     { icon: 'water-plus-outline', title: t('piece.linkGlaze'), action: actions.linkGlaze },
     { icon: 'fire', title: t('firings.add'), label: t('shelf.logFiringWith'), action: logFiring },
-    { icon: BROKEN_ICON, title: t(isBrokenView ? 'piece.markWhole' : 'piece.markBroken'), action: ids => actions.setBroken(ids, !isBrokenView) },
+    {
+      icon: BROKEN_ICON,
+      title: t(isBrokenView ? 'piece.markWhole' : 'piece.markBroken'),
+      action: ids => actions.setBroken(ids, !isBrokenView),
+    },
   ]
 
   return (

@@ -15,7 +15,12 @@ export function StageChips({ counts, filter, onChange }) {
   const filters = ['all', ...STAGES, ...(counts?.broken || filter === 'broken' ? ['broken'] : [])]
 
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} keyboardShouldPersistTaps='handled' style={styles.strip} contentContainerStyle={styles.chips}>
+    <ScrollView
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      keyboardShouldPersistTaps='handled'
+      style={styles.strip}
+      contentContainerStyle={styles.chips}>
       {filters.map(name => {
         const isOn = name === filter
         const { fill, label } = colors.stages[name] ?? {
@@ -50,8 +55,8 @@ export function StageChips({ counts, filter, onChange }) {
 
 const useStyles = themedStyles(colors => ({
   strip: { marginHorizontal: -16 },
-chips: { flexGrow: 1, gap: 4, paddingHorizontal: 16 },
-chip: {
+  chips: { flexGrow: 1, gap: 4, paddingHorizontal: 16 },
+  chip: {
     flexGrow: 1,
     alignItems: 'center',
     paddingHorizontal: 3,

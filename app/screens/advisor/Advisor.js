@@ -48,7 +48,7 @@ export const Advisor = observer(function Advisor() {
 
   async function send(question) {
     Keyboard.dismiss()
-setSent(null)
+    setSent(null)
     const result = await advisor.send(question)
     if (result.outcome === 'offline') notices.show({ message: t('advisor.offline') })
     else if (result.outcome === 'used-up') goTo.editor('Paywall')

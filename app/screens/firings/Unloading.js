@@ -2,17 +2,16 @@ import { observer } from 'mobx-react-lite'
 import { useCallback, useState } from 'react'
 
 import { Button } from '../../components/core/Button.js'
-import { ConfirmSheet } from '../../components/core/ConfirmSheet.js'
-import { Copy } from '../../components/core/Copy.js'
-import { FooterCard } from '../../components/core/FooterCard.js'
-import { Actions, Heading, Hint, Note, Row } from '../../components/core/Layout.js'
+import { ConfirmSheet, discardQuestion } from '../../components/core/ConfirmSheet.js'
+import { Heading, Hint, Row } from '../../components/core/Layout.js'
 import { List } from '../../components/core/List.js'
 import { Page, PendingPage } from '../../components/core/Page.js'
 import { describeFiring } from '../../components/firings/FiringCard.js'
 import { MarkRow } from '../../components/results/MarkRow.js'
 import { MarkSheet } from '../../components/results/MarkSheet.js'
 import { ResultFields } from '../../components/results/ResultFields.js'
-import { countMoves, describeMoves } from '../../components/shelf/moveWords.js'
+import { SaveBar } from '../../components/results/SaveBar.js'
+import { describeMoves } from '../../components/shelf/moveWords.js'
 import { useStudio } from '../../context/StudioContext.js'
 import { useWords } from '../../context/WordsContext.js'
 import { tapFeedback } from '../../device/feedback.js'
@@ -22,51 +21,6 @@ import { useOnce } from '../../hooks/useLive.js'
 import { useSheets } from '../../hooks/useSheets.js'
 import { dotted } from '../../locales/words.js'
 import { Selection } from '../../store/Selection.js'
-
-/** Says beforehand what saving will do to the pieces. */
-const Forecast = observer(function Forecast({ form: { plans } }) {
-  const { t } = useWords()
-  const destinations = plans.filter(({ piece, stage }) => stage !== piece.stage).map(plan => plan.stage)
-  const broken = plans.filter(plan => plan.breaks).length
-  const forecast = dotted(
-    countMoves(destinations, t, 'results.willMove'),
-    broken > 0 && t('results.willBreak', { count: broken }),
-  )
-  return (
-    plans.length > 0 && (
-      <Copy kind='small' aria-live='polite'>
-        {forecast || t('results.noneMove')}
-      </Copy>
-    )
-  )
-})
-
-const SaveBar = observer(function SaveBar({ form, selection, submission: { failure, problems }, onMark, onSave }) {
-  const { drafts } = useStudio()
-  const { t } = useWords()
-  const hasProblems = Object.keys(problems).length > 0
-  return (
-    <FooterCard>
-      {(failure || hasProblems) && <Note tone='danger'>{failure ?? t('editor.checkFields')}</Note>}
-      {drafts.couldNotSave && <Note tone='warning'>{t('results.draftNotKept')}</Note>}
-      {selection.active && (
-        <Actions>
-          <Button
-            title={t('common.selectAll')}
-            onPress={() => selection.add(form.firing.load.map(piece => piece.id))}
-          />
-          <Button
-            title={t('results.markSelected', { count: selection.size })}
-            disabled={!selection.size}
-            onPress={() => onMark(selection.ids)}
-          />
-        </Actions>
-      )}
-      <Forecast form={form} />
-      <Button kind='filled' title={t('results.save')} onPress={onSave} />
-    </FooterCard>
-  )
-})
 
 const LoadHeading = observer(function LoadHeading({ count, selection }) {
   const { t } = useWords()
@@ -88,13 +42,6 @@ const DiscardDraft = observer(function DiscardDraft({ form }) {
   const { results } = useStudio()
   const { t } = useWords()
   const present = useSheets()
-  const question = {
-    title: t('editor.discardTitle'),
-    message: t('editor.discardMessage'),
-    confirm: t('editor.discard'),
-    decline: t('editor.keepEditing'),
-    isDestructive: true,
-  }
   return (
     results.hasDraft(form.firing.id) && (
       <Row spread wrap gap={0}>
@@ -102,7 +49,7 @@ const DiscardDraft = observer(function DiscardDraft({ form }) {
         <Button
           kind='plain'
           title={t('results.discardDraft')}
-          onPress={async () => (await present(ConfirmSheet, question)) && form.discard()}
+          onPress={async () => (await present(ConfirmSheet, discardQuestion(t))) && form.discard()}
         />
       </Row>
     )

@@ -1,0 +1,61 @@
+import { observer } from 'mobx-react-lite'
+
+import { useStudio } from '../../context/StudioContext.js'
+import { useWords } from '../../context/WordsContext.js'
+import { dotted } from '../../locales/words.js'
+import { Button } from '../core/Button.js'
+import { Copy } from '../core/Copy.js'
+import { FooterCard } from '../core/FooterCard.js'
+import { Actions, Note } from '../core/Layout.js'
+import { countMoves } from '../shelf/moveWords.js'
+
+/** Says beforehand what saving will do to the pieces. */
+const Forecast = observer(function Forecast({ form: { plans } }) {
+  const { t } = useWords()
+  const destinations = plans.filter(({ piece, stage }) => stage !== piece.stage).map(plan => plan.stage)
+  const broken = plans.filter(plan => plan.breaks).length
+  const forecast = dotted(
+    countMoves(destinations, t, 'results.willMove'),
+    broken > 0 && t('results.willBreak', { count: broken }),
+  )
+  return (
+    plans.length > 0 && (
+      <Copy kind='small' aria-live='polite'>
+        {forecast || t('results.noneMove')}
+      </Copy>
+    )
+  )
+})
+
+export const SaveBar = observer(function SaveBar({
+  form,
+  selection,
+  submission: { failure, problems },
+  onMark,
+  onSave,
+}) {
+  const { drafts } = useStudio()
+  const { t } = useWords()
+  const hasProblems = Object.keys(problems).length > 0
+  return (
+    <FooterCard>
+      {(failure || hasProblems) && <Note tone='danger'>{failure ?? t('editor.checkFields')}</Note>}
+      {drafts.couldNotSave && <Note tone='warning'>{t('results.draftNotKept')}</Note>}
+      {selection.active && (
+        <Actions>
+          <Button
+            title={t('common.selectAll')}
+            onPress={() => selection.add(form.firing.load.map(piece => piece.id))}
+          />
+          <Button
+            title={t('results.markSelected', { count: selection.size })}
+            disabled={!selection.size}
+            onPress={() => onMark(selection.ids)}
+          />
+        </Actions>
+      )}
+      <Forecast form={form} />
+      <Button kind='filled' title={t('results.save')} onPress={onSave} />
+    </FooterCard>
+  )
+})
