@@ -28,7 +28,7 @@ for (const colorScheme of ['light', 'dark']) {
 function findClipped(scale) {
   const nodes = []
   const walker = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT)
-  while (walker.nextNode()) nodes.push(walker.currentNode)
+  while (walker.nextNode()) if (walker.currentNode.data.trim()) nodes.push(walker.currentNode)
   const shown = nodes.filter(
     ({ parentElement }) =>
       parentElement.checkVisibility({ opacityProperty: true }) &&
@@ -37,7 +37,11 @@ function findClipped(scale) {
 
   // A browser has no system text size, so each text is enlarged as a phone would. The tab bar has its own cap.
   const texts = [...new Set(shown.map(node => node.parentElement))].filter(element => !element.closest('nav'))
-  for (const element of texts) element.style.zoom = scale
+  const sizes = texts.map(element =>
+    ['fontSize', 'lineHeight'].map(name => `${parseFloat(getComputedStyle(element)[name]) * scale}px`),
+  )
+  const styles = texts.map(element => element.style.cssText)
+  texts.forEach((element, index) => ([element.style.fontSize, element.style.lineHeight] = sizes[index]))
 
   const scrollsSideways = element =>
     Boolean(element) && (getComputedStyle(element).overflowX === 'auto' || scrollsSideways(element.parentElement))
@@ -54,7 +58,7 @@ function findClipped(scale) {
         clipped.add(word)
     }
   }
-  for (const element of texts) element.style.zoom = ''
+  texts.forEach((element, index) => (element.style.cssText = styles[index]))
   return [...clipped]
 }
 

@@ -92,6 +92,24 @@ test('an app killed during a restore opens with one log or the other, whole', as
   await expect(potter.button(new RegExp(`^All (3|${whole})$`))).toBeVisible()
 })
 
+test('on full storage nothing typed is lost, and the save works once there is room', async ({
+  potter,
+  page,
+  server,
+}) => {
+  const browser = await page.context().newCDPSession(page)
+  await potter.tap('Add piece')
+  await potter.field('Name').fill('Jar')
+  await potter.field('How many').fill('100')
+  await potter.field('Notes').fill('x'.repeat(20_000))
+  await browser.send('Storage.overrideQuotaForOrigin', { origin: server.url, quotaSize: 1 })
+  await potter.tap('Save')
+  await expect(page.getByRole('alert')).toContainText('free space')
+  await browser.send('Storage.overrideQuotaForOrigin', { origin: server.url })
+  await potter.tap('Save')
+  await expect(potter.button('All 100')).toBeVisible()
+})
+
 test('a second tab says that the log is open elsewhere', async ({ potter, context, server }) => {
   await potter.button('Add piece').waitFor()
   const second = await context.newPage()

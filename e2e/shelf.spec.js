@@ -15,6 +15,7 @@ test('check 1: add a piece, and find it after a restart', async ({ potter, page 
 test('check 2: filter by stage', async ({ potter }) => {
   await potter.addPieces('Mug', { count: 2 })
   await potter.addPieces('Vase', { stage: 'Bisque' })
+  await expect(potter.button(/^(Mug|Vase)/)).toHaveText([/^Vase/, /^Mug 1/, /^Mug 2/])
   await potter.tap('Bisque 1')
   await expect(potter.button(/^(Mug|Vase)/)).toHaveText([/^Vase/])
   await potter.tap('Finished 0')

@@ -1,4 +1,5 @@
-import { foldText } from './text.js'
+import { LIMITS } from './schemas.js'
+import { clip, foldText } from './text.js'
 
 /** Built-in forms keep these ids on every device, so backups agree. Their names are keys for translation. */
 export const BUILT_IN_FORMS = ['bowl', 'mug', 'plate', 'vase', 'planter', 'sculpture', 'jar'].map((name, index) => ({
@@ -8,8 +9,12 @@ export const BUILT_IN_FORMS = ['bowl', 'mug', 'plate', 'vase', 'planter', 'sculp
 
 export const DIMENSIONS = ['heightMm', 'widthMm', 'depthMm']
 
-export const setNames = (name, count) =>
-  count === 1 ? [name] : Array.from({ length: count }, (_, index) => `${name} ${index + 1}`)
+/** A set's names, numbered on from `last`. */
+export function setNames(name, count, last) {
+  if (count === 1) return [name]
+  const stem = clip(name, LIMITS.name - ` ${last + count}`.length)
+  return Array.from({ length: count }, (_, index) => `${stem} ${last + index + 1}`)
+}
 
 /** Earlier entries that fit what has been typed so far, without repeats. */
 export function suggest(entries, typed, most = 6) {

@@ -1,11 +1,25 @@
 import { BUILT_IN_FORMS, setNames } from '../../pottery/pieces.js'
+import { STAGES } from '../../pottery/stages.js'
+import { foldText } from '../../pottery/text.js'
 import { pieceCards } from './shelf.js'
 import { historyOf, moveByHand } from './stages.js'
 import { EACH, withParsed } from './statements.js'
 import { withFolded } from './tables.js'
 
+/** Two sets in progress must not share names, or the wrong mug gets marked at the kiln. */
+async function lastNumberInProgress(sql, name) {
+  const stem = `${foldText(name)} `
+  const names = await sql.column(
+    `SELECT nameKey FROM Piece WHERE brokenOn IS NULL AND stage IN ${EACH} AND instr(nameKey, ?) = 1`,
+    STAGES.slice(0, -1),
+    stem,
+  )
+  return names.reduce((last, key) => Math.max(last, Number(/^\d{1,4}$/.exec(key.slice(stem.length)))), 0)
+}
+
 export async function createPieces(sql, { count, ...piece }, { newId, now, today }) {
-  const rows = setNames(piece.name, count).map(name => ({
+  const last = count > 1 ? await lastNumberInProgress(sql, piece.name) : 0
+  const rows = setNames(piece.name, count, last).map(name => ({
     ...piece,
     id: newId(),
     name,

@@ -85,7 +85,8 @@ export async function saveResults(sql, firingId, { marks, ...fields }, moment) {
   const broken = idsOf(plans.filter(plan => plan.breaks))
   await markBroken(sql, broken, { brokenOn: fields.unloadedOn, firingId }, moment)
   await markBroken(sql, idsOf(plans.filter(plan => plan.mends)), { brokenOn: null }, moment)
-  return { moves: await applyStages(sql, firing, plans, moment.now), brokenCount: broken.length }
+  const moves = await applyStages(sql, firing, plans, moment.now)
+  return { moves: moves.filter(move => !broken.includes(move.id)), brokenCount: broken.length }
 }
 
 export const addLaterNote = (sql, firingId, note, { newId }) =>

@@ -4,6 +4,7 @@ import { InvalidInput } from '../../pottery/problems.js'
 import { useStudio } from '../context/StudioContext.js'
 import { useWords } from '../context/WordsContext.js'
 
+// In a browser SQLite does not say why it failed, so the general message mentions free space too.
 const failureKey = error =>
   /full|quota|no space/i.test(`${error?.name} ${error?.message}`) ? 'error.storageFull' : 'error.notSaved'
 

@@ -11,9 +11,12 @@ import { deviceDefaults } from '../device/locale.js'
 import { createPurchases } from '../device/purchases'
 import { Studio } from '../store/Studio.js'
 
-async function openStudio() {
-  return Studio.open({
-    connection: await openDatabaseAsync('pottery.db'),
+async function startStudio() {
+  const connection = openDatabaseAsync('pottery.db')
+  // Lets the database start opening on its own thread before the stores and screens are evaluated on this one.
+  await Promise.race([connection, new Promise(resolve => setTimeout(resolve, 15))])
+  return Studio.start({
+    connection,
     storage: AsyncStorage,
     backend: new Backend({ baseURL: backendUrl() }),
     purchases: createPurchases(AsyncStorage),
@@ -24,16 +27,18 @@ async function openStudio() {
 }
 
 export function useOpenStudio() {
-  const [opened, setOpened] = useState({})
+  const [state, setState] = useState({})
 
   useEffect(() => {
-    openStudio().then(
-      studio => setOpened({ studio }),
-      error => setOpened({ error }),
-    )
+    startStudio()
+      .then(({ studio, opened }) => {
+        setState({ studio })
+        return opened
+      })
+      .catch(error => setState({ error }))
   }, [])
 
-  useEffect(() => opened.studio && followDevice(opened.studio), [opened])
+  useEffect(() => state.studio && followDevice(state.studio), [state])
 
-  return opened
+  return state
 }

@@ -40,16 +40,13 @@ export class Studio {
     this.eraser = new Eraser({ log, storage, backend, files, drafts, preferences, pro, quota, shelf, network })
   }
 
-  static async open({ connection, ...device }) {
-    const studio = new Studio({ ...device, db: await Database.open(connection) })
-    await Promise.all([
-      studio.preferences.load(),
-      studio.drafts.load(),
-      studio.pro.load(),
-      studio.quota.load(),
-      studio.advisor.failInterrupted(),
-    ])
-    return studio
+  /** Resolves as soon as screens can be drawn. `opened` settles when the database has opened too, or cannot. */
+  static async start({ connection, ...device }) {
+    const studio = new Studio({ ...device, db: new Database(connection) })
+    const opened = Promise.all([studio.quota.load(), studio.advisor.failInterrupted()])
+    opened.catch(() => {})
+    await Promise.all([studio.preferences.load(), studio.drafts.load(), studio.pro.load()])
+    return { studio, opened }
   }
 
   /** Does whatever has fallen due. Timers stop in the background, so nothing relies on one. */

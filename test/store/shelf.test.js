@@ -14,6 +14,15 @@ test('a set is numbered, and survives a restart', async () => {
   assert.deepEqual(await namesOn(await openStudio(device)), ['Mug 1', 'Mug 2', 'Mug 3'])
 })
 
+test('a second set numbers on from one that is still in progress', async () => {
+  const studio = await openStudio()
+  await studio.pieces.create(pieceFields({ count: 5, stage: 'finished' }))
+  await studio.pieces.create(pieceFields({ count: 2 }))
+  await studio.pieces.create(pieceFields({ count: 2, name: 'mug' }))
+  studio.shelf.setFilter('greenware')
+  assert.deepEqual(await namesOn(studio), ['Mug 1', 'Mug 2', 'mug 3', 'mug 4'])
+})
+
 test('each broken rule is reported at its field', async () => {
   const { pieces } = await openStudio()
   await assert.rejects(

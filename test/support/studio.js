@@ -44,9 +44,11 @@ export function newDevice(overrides = {}) {
   }
 }
 
-export function openStudio(device = newDevice()) {
+export async function openStudio(device = newDevice()) {
   device.connection = openConnection(device.connection.db.serialize())
-  return Studio.open(device)
+  const { studio, opened } = await Studio.start(device)
+  await opened
+  return studio
 }
 
 export const pieceFields = fields => ({

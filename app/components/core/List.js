@@ -5,6 +5,7 @@ import { StyleSheet, View } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 
 import { useWords } from '../../context/WordsContext.js'
+import { keepReadingOrder, ROW_MARK } from '../../device/readingOrder'
 import { COLUMN } from '../../style/tokens.js'
 import { EmptyState } from './Layout.js'
 import { useClearance } from './Page.js'
@@ -22,7 +23,11 @@ function FormScroll(props) {
 export function List({ rows, renderRow, header, footer, empty, bare, hasForm, ...props }) {
   const { bottom } = useClearance()
   const renderItem = useCallback(
-    ({ item }) => <View style={!bare && styles.row}>{renderRow(item)}</View>,
+    ({ item }) => (
+      <View {...ROW_MARK} style={!bare && styles.row}>
+        {renderRow(item)}
+      </View>
+    ),
     [renderRow, bare],
   )
   return (
@@ -30,6 +35,7 @@ export function List({ rows, renderRow, header, footer, empty, bare, hasForm, ..
       data={rows}
       keyExtractor={keyOf}
       renderItem={renderItem}
+      onCommitLayoutEffect={keepReadingOrder}
       drawDistance={80}
       maintainVisibleContentPosition={STAY_PUT}
       keyboardShouldPersistTaps='handled'

@@ -7,7 +7,7 @@ import { Copy } from './Copy.js'
 export function Table({ label, head, rows }) {
   const styles = useStyles()
   return (
-    <View role='table' aria-label={label}>
+    <View role='table' aria-label={label} style={styles.table}>
       <View role='row' style={styles.row}>
         {head.map((title, column) => (
           <Copy key={title} role='columnheader' kind='label' tone='muted' style={column ? styles.cell : styles.first}>
@@ -33,8 +33,9 @@ export function Table({ label, head, rows }) {
 }
 
 const useStyles = themedStyles(colors => ({
-  row: { flexDirection: 'row', gap: 4, paddingVertical: 8 },
+  table: { marginHorizontal: -8 },
+  row: { flexDirection: 'row', gap: 2, paddingVertical: 8 },
   ruled: { borderTopWidth: 1, borderTopColor: colors.rule },
-  first: { flex: 1.3 },
+  first: { flex: 1.2 },
   cell: { flex: 1 },
 }))

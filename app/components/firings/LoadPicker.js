@@ -92,7 +92,8 @@ export const LoadPicker = observer(function LoadPicker({ form, firingId }) {
   const { type } = form.fields
   const [pinnedIds, setPinnedIds] = useState(form.openedIds)
   const { choice, window } = useLoadChoices({ type, firingId, pinnedIds, search: '' })
-  const rows = window.rows ?? []
+  const rows = window.rows?.slice(0, SHOWN_IN_EDITOR) ?? []
+  const unlisted = load.size - rows.filter(piece => load.has(piece.id)).length
 
   async function chooseFromAll() {
     await present(LoadSheet, { load, type, firingId, pinnedIds: load.ids })
@@ -104,10 +105,11 @@ export const LoadPicker = observer(function LoadPicker({ form, firingId }) {
       {window.rows?.length === 0 && <Hint>{t('load.noPieces')}</Hint>}
       <BulkButtons {...{ load, choice, window }} />
       <Stack gap={0}>
-        {rows.slice(0, SHOWN_IN_EDITOR).map(piece => (
+        {rows.map(piece => (
           <LoadRow key={piece.id} piece={piece} load={load} />
         ))}
       </Stack>
+      {rows.length > 0 && unlisted > 0 && <Hint>+ {t('common.pieces', { count: unlisted })}</Hint>}
       {rows.length > 0 && <Button icon='magnify' title={t('load.chooseFromAll')} onPress={chooseFromAll} />}
     </Section>
   )

@@ -12,7 +12,9 @@ import { countMoves } from '../shelf/moveWords.js'
 /** Says beforehand what saving will do to the pieces. */
 const Forecast = observer(function Forecast({ form: { plans } }) {
   const { t } = useWords()
-  const destinations = plans.filter(({ piece, stage }) => stage !== piece.stage).map(plan => plan.stage)
+  const destinations = plans
+    .filter(({ piece, stage, breaks }) => stage !== piece.stage && !breaks)
+    .map(plan => plan.stage)
   const broken = plans.filter(plan => plan.breaks).length
   const forecast = dotted(
     countMoves(destinations, t, 'results.willMove'),

@@ -59,7 +59,7 @@ const useStyles = themedStyles(colors => ({
   chip: {
     flexGrow: 1,
     alignItems: 'center',
-    paddingHorizontal: 3,
+    paddingHorizontal: 4,
     paddingTop: 3,
     borderWidth: 1,
     borderBottomWidth: 3,
