@@ -1,7 +1,7 @@
 import { FlashList } from '@shopify/flash-list'
 import { observer } from 'mobx-react-lite'
 import { useCallback, useEffect, useRef } from 'react'
-import { StyleSheet, View } from 'react-native'
+import { Keyboard, StyleSheet, View } from 'react-native'
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller'
 
 import { useWords } from '../../context/WordsContext.js'
@@ -39,7 +39,8 @@ export function List({ rows, renderRow, header, footer, empty, bare, hasForm, ..
       drawDistance={80}
       maintainVisibleContentPosition={STAY_PUT}
       keyboardShouldPersistTaps='handled'
-      keyboardDismissMode={hasForm ? 'none' : 'on-drag'}
+      // Not keyboardDismissMode, which in a browser also fires when a search scrolls the list.
+      onScrollBeginDrag={hasForm ? undefined : Keyboard.dismiss}
       renderScrollComponent={hasForm ? FormScroll : undefined}
       ListHeaderComponent={!bare ? <View style={styles.header}>{header}</View> : undefined}
       ListEmptyComponent={empty ? <View style={!bare && styles.row}>{empty}</View> : undefined}
