@@ -3,6 +3,9 @@ const { getDefaultConfig } = require('expo/metro-config')
 
 const config = getDefaultConfig(__dirname)
 
+// The address is compiled into the bundle, so a build must not reuse one that was made for another.
+config.cacheVersion = process.env.EXPO_PUBLIC_API_URL ?? 'none'
+
 // expo-sqlite's engine on the web
 config.resolver.assetExts.push('wasm')
 
