@@ -41,6 +41,7 @@ export function createWords({ language, locale, tempUnit, lengthUnit }) {
     temperature,
     duration,
     date: date => dates.format(noonOn(date)),
+    dateOf: instant => dates.format(new Date(instant)),
     day: date => days.format(noonOn(date)),
     percent: value => t('unit.percent', { value: number(value, 2) }),
     length: mm =>

@@ -1,7 +1,6 @@
 import { observer } from 'mobx-react-lite'
 import { View } from 'react-native'
 
-import { localDate } from '../../../pottery/calendar.js'
 import { useStudio } from '../../context/StudioContext.js'
 import { themedStyles } from '../../context/ThemeContext.js'
 import { useWords } from '../../context/WordsContext.js'
@@ -36,7 +35,7 @@ function Answer({ text }) {
 
 export const QuestionCard = observer(function QuestionCard({ question, isOpen, onToggle, onRetry }) {
   const { advisor } = useStudio()
-  const { t, date, cone } = useWords()
+  const { t, dateOf, cone } = useWords()
   const { mode, prompt, details, askedAt } = question
   const status = advisor.statusOf(question)
   const subject = dotted(
@@ -52,7 +51,7 @@ export const QuestionCard = observer(function QuestionCard({ question, isOpen, o
         <Row>
           <Stack gap={2} grow>
             <Copy kind='strong'>{subject}</Copy>
-            <Hint>{date(localDate(new Date(askedAt)))}</Hint>
+            <Hint>{dateOf(askedAt)}</Hint>
           </Stack>
           <Icon name={isOpen ? 'chevron-up' : 'chevron-down'} tone='muted' />
         </Row>

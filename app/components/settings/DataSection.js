@@ -2,7 +2,6 @@ import { observer } from 'mobx-react-lite'
 import { View } from 'react-native'
 import { ProgressBar } from 'react-native-paper'
 
-import { localDate } from '../../../pottery/calendar.js'
 import { RefusedBackup } from '../../../pottery/readBackup.js'
 import { useStudio } from '../../context/StudioContext.js'
 import { useLook } from '../../context/ThemeContext.js'
@@ -38,7 +37,7 @@ export const BackupProgress = observer(function BackupProgress() {
 
 export function DataSection() {
   const { backup, eraser, notices, preferences } = useStudio()
-  const { t, date, list } = useWords()
+  const { t, dateOf, list } = useWords()
   const present = useSheets()
   const { submit, isBusy, failure } = useSubmit({
     describe: error =>
@@ -54,7 +53,7 @@ export function DataSection() {
     const opened = await backup.open()
     if (!opened) return
     const message = [
-      opened.exportedAt && t('backup.madeOn', { date: date(localDate(new Date(opened.exportedAt))) }),
+      opened.exportedAt && t('backup.madeOn', { date: dateOf(opened.exportedAt) }),
       t('backup.holds', { contents: contents(opened.holds) }),
       t('backup.replaces', { contents: contents(opened.replaces) }),
     ]

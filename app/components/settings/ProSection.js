@@ -1,6 +1,5 @@
 import { observer } from 'mobx-react-lite'
 
-import { localDate } from '../../../pottery/calendar.js'
 import { useStudio } from '../../context/StudioContext.js'
 import { useWords } from '../../context/WordsContext.js'
 import { useGoTo } from '../../hooks/useGoTo.js'
@@ -13,7 +12,7 @@ import { Actions, Card, Heading, Hint } from '../core/Layout.js'
 
 export const ProSection = observer(function ProSection() {
   const { pro, purchases, notices } = useStudio()
-  const { t, date } = useWords()
+  const { t, dateOf } = useWords()
   const goTo = useGoTo()
   const present = useSheets()
   const { plan, expiresAt } = pro.entitlement
@@ -41,12 +40,7 @@ export const ProSection = observer(function ProSection() {
   return (
     <Card>
       <Heading>{t('pro.active')}</Heading>
-      <Copy>
-        {dotted(
-          plan && t(`pro.plan.${plan}`),
-          expiresAt && t('pro.paidUntil', { date: date(localDate(new Date(expiresAt))) }),
-        )}
-      </Copy>
+      <Copy>{dotted(plan && t(`pro.plan.${plan}`), expiresAt && t('pro.paidUntil', { date: dateOf(expiresAt) }))}</Copy>
       <Actions>
         <Button title={t('pro.manage')} onPress={manage} />
         <Button title={t('support.title')} onPress={() => goTo.editor('Support')} />

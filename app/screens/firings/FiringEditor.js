@@ -39,11 +39,7 @@ const Editor = observer(function Editor({ id, start }) {
   const submission = useSubmit({ rename: path => byRowKey(path, form.fields.segments) })
   const leave = useLeaveGuard(form.isChanged)
   const { fields } = form
-  const bind = field => ({
-    value: fields[field],
-    problem: submission.problems[field],
-    onChange: value => form.change({ [field]: value }),
-  })
+  const bind = field => form.bind(field, submission.problems)
 
   async function save() {
     const removed = form.removedWithResults

@@ -35,11 +35,7 @@ const Editor = observer(function Editor({ start: { recipe, pieceIds } }) {
   const [form] = useState(() => new RecipeForm({ recipe, writeNumber: value => number(value, 2) }))
   const submission = useSubmit({ rename: path => byRowKey(path, form.filledLines) })
   const leave = useLeaveGuard(form.isChanged)
-  const bind = field => ({
-    value: form.fields[field],
-    problem: submission.problems[field],
-    onChange: value => form.change({ [field]: value }),
-  })
+  const bind = field => form.bind(field, submission.problems)
 
   async function store(values) {
     const id = await recipes.save(recipe?.id, values)

@@ -39,11 +39,7 @@ const Editor = observer(function Editor({ start }) {
   const { piece } = start
   const { fields } = form
   const chosenForm = forms?.find(({ id }) => id === fields.formId)
-  const bind = field => ({
-    value: fields[field],
-    problem: submission.problems[field],
-    onChange: value => form.change({ [field]: value }),
-  })
+  const bind = field => form.bind(field, submission.problems)
 
   async function pickForm() {
     const picked = await present(FormSheet, { value: fields.formId })

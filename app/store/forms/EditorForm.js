@@ -22,6 +22,11 @@ export class EditorForm {
     return JSON.stringify(toJS(this.fields)) !== this.#opened || Boolean(this.hasOtherChanges)
   }
 
+  /** The props that tie a control to one field. */
+  bind(field, problems) {
+    return { value: this.fields[field], problem: problems[field], onChange: value => this.change({ [field]: value }) }
+  }
+
   change(fields) {
     Object.assign(this.fields, fields)
   }
